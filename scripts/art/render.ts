@@ -1,0 +1,29 @@
+import { readdirSync, readFileSync } from "node:fs";
+import { join } from "node:path";
+
+import { Resvg } from "@resvg/resvg-js";
+import { PNG } from "pngjs";
+
+const RGB = 2;
+const RGBA = 6;
+
+const font = {
+  loadSystemFonts: false,
+  fontFiles: [
+    require.resolve("@expo-google-fonts/inter/900Black/Inter_900Black.ttf"),
+  ],
+};
+
+const partsFolder = join(__dirname, "parts");
+const parts = readdirSync(partsFolder)
+  .map((file) => readFileSync(join(partsFolder, file), "utf8"))
+  .join("");
+
+export function renderPng(svg: string): Buffer {
+  // resvg follows no link to another file, so each drawing gets the shared parts.
+  const whole = svg.replace(/<\/svg>\s*$/, `<defs>${parts}</defs></svg>`);
+  const image = PNG.sync.read(new Resvg(whole, { font }).render().asPng());
+  // The App Store refuses an icon with an alpha channel, even an unused one.
+  const opaque = image.data.every((byte, i) => i % 4 !== 3 || byte === 255);
+  return PNG.sync.write(image, { colorType: opaque ? RGB : RGBA });
+}

@@ -34,7 +34,6 @@ export const authorSpellings: Record<string, string> = {
   "Oliver Wendell Holmes": "Oliver Wendell Holmes Sr.",
   "Pubilius Syrus": "Publilius Syrus",
   "Publius Syrus": "Publilius Syrus",
-  "Robert Allen": "Robert G. Allen",
   "Sir Richard Steele": "Richard Steele",
   "Sir William Osler": "William Osler",
   "Stephen Covey": "Stephen R. Covey",

@@ -27,8 +27,8 @@ export const planningTips: Record<string, string> = {
     "Scroll through the next two weeks of your calendar, looking only for clashes. They’re far easier to untangle from here.",
   "one-home":
     "Round up the to-dos living on sticky notes, envelopes and the back of your hand, and move them all to a single list.",
-  "rain-plan":
-    "Pick the part of today most likely to fall through and settle now what you’ll do in its place.",
+  "cover-note":
+    "Write half a page on how to do the job that only you know. It’s what will let you take a day off without the phone ringing.",
   "energy-map":
     "Jot down your energy out of five every couple of hours today. By evening you’ll know where tomorrow’s hardest job belongs.",
   "check-before-yes":
@@ -111,12 +111,12 @@ export const planningTips: Record<string, string> = {
     "Move one errand to the hour when everybody else is elsewhere. The post office at ten is a different place from the post office at one.",
   "household-huddle":
     "Take five minutes with whoever shares your home or your workload to compare the days ahead: who is where, and who needs what.",
-  "which-comes-first":
-    "Two urgent jobs from the same person? Show them both and ask which should come first. You don’t have to guess.",
+  "where-it-will-live":
+    "Before you order anything bulky, measure the space it’s going into and the narrowest door on the way there.",
   "dry-run":
     "Try out the one thing your big day depends on, whether it’s the projector, the route or the recipe, while there’s time to change it.",
-  "opening-line":
-    "Planning a call you keep putting off? Write your first sentence word for word, and put the time you’ll dial beside it.",
+  "spread-the-leave":
+    "Count the days off you have left this year and scatter a few through the longest stretch without a break.",
   "three-options":
     "Before you start shopping around, decide that you’ll compare three options and pick the best of those. Research needs an end too.",
   "ordinary-tuesday":

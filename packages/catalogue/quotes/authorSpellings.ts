@@ -40,7 +40,6 @@ export const authorSpellings: Record<string, string> = {
   "T.S. Eliot": "T. S. Eliot",
   "Thomas A. Edison": "Thomas Edison",
   "Thomas Watson": "Thomas J. Watson",
-  "Tom Kelley,": "Tom Kelley",
   "Vincent Van Gogh": "Vincent van Gogh",
   "Warren G. Bennis": "Warren Bennis",
   "William James,": "William James",

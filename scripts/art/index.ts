@@ -1,17 +1,21 @@
-import { readdirSync, readFileSync, writeFileSync } from "node:fs";
-import { basename, join } from "node:path";
+import { writeFileSync } from "node:fs";
+import { join } from "node:path";
 
+import stickers from "../../apps/mobile/assets/stickers/stickers.json";
 import { renderPng } from "./render";
+import { drawSheet } from "./sheet";
+import { listSvgs, readSvg } from "./sources";
 
-const root = join(__dirname, "../..");
-const assets = join(root, "apps/mobile/assets");
-
-function renderInto(folder: string, source: string): Buffer {
-  const png = renderPng(readFileSync(join(__dirname, source), "utf8"));
-  writeFileSync(join(folder, `${basename(source, ".svg")}.png`), png);
-  return png;
+function writePng(name: string, svg: string): void {
+  writeFileSync(join(__dirname, "../..", `${name}.png`), renderPng(svg));
 }
 
-for (const file of readdirSync(join(__dirname, "brand"))) {
-  renderInto(assets, `brand/${file}`);
+for (const name of listSvgs("brand")) {
+  writePng(`apps/mobile/assets/${name}`, readSvg(`brand/${name}`));
 }
+
+const pack = stickers.map(({ name }) => `stickers/${name}`);
+for (const name of pack) {
+  writePng(`apps/mobile/assets/${name}`, readSvg(name));
+}
+writePng("docs/images/stickers", drawSheet(pack.map(readSvg)));

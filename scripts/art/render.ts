@@ -1,8 +1,7 @@
-import { readdirSync, readFileSync } from "node:fs";
-import { join } from "node:path";
-
-import { Resvg } from "@resvg/resvg-js";
+import { Resvg, type ResvgRenderOptions } from "@resvg/resvg-js";
 import { PNG } from "pngjs";
+
+import { listSvgs, readSvg } from "./sources";
 
 const RGB = 2;
 const RGBA = 6;
@@ -14,15 +13,19 @@ const font = {
   ],
 };
 
-const partsFolder = join(__dirname, "parts");
-const parts = readdirSync(partsFolder)
-  .map((file) => readFileSync(join(partsFolder, file), "utf8"))
+const parts = listSvgs("parts")
+  .map((name) => readSvg(`parts/${name}`))
   .join("");
 
-export function renderPng(svg: string): Buffer {
+export function renderPng(
+  svg: string,
+  fitTo?: ResvgRenderOptions["fitTo"],
+): Buffer {
   // resvg follows no link to another file, so each drawing gets the shared parts.
   const whole = svg.replace(/<\/svg>\s*$/, `<defs>${parts}</defs></svg>`);
-  const image = PNG.sync.read(new Resvg(whole, { font }).render().asPng());
+  const image = PNG.sync.read(
+    new Resvg(whole, { font, fitTo }).render().asPng(),
+  );
   // The App Store refuses an icon with an alpha channel, even an unused one.
   const opaque = image.data.every((byte, i) => i % 4 !== 3 || byte === 255);
   return PNG.sync.write(image, { colorType: opaque ? RGB : RGBA });

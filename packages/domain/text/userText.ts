@@ -1,0 +1,22 @@
+import { countGraphemes } from "unicode-segmenter/grapheme";
+import { z } from "zod";
+
+// The longest emoji takes 15 UTF-16 units. Without this bound, one "character"
+// of stacked accents could outgrow a storage key.
+const MAX_UNITS_PER_CHARACTER = 16;
+
+export const idSchema = z.string().min(1);
+
+/** Trimmed text of at most `max` characters, where an emoji counts as one. */
+export function userText(name: string, max: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .refine(
+      (text) =>
+        text.length <= max ||
+        (text.length <= max * MAX_UNITS_PER_CHARACTER &&
+          countGraphemes(text) <= max),
+      `Keep the ${name} to ${max} characters or fewer.`,
+    );
+}

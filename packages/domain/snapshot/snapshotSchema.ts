@@ -15,6 +15,9 @@ export const snapshotDaySchema = z.object({
   points: z.int(),
   goal: z.int(),
   quoteText: z.string(),
+  quoteAuthor: z.string().nullable(),
+  /** Stands in for the next activity once none is left. */
+  idleText: z.string(),
   /** What is not done yet, soonest first. */
   activities: z.array(snapshotActivitySchema),
 });
@@ -22,7 +25,7 @@ export type SnapshotDay = z.infer<typeof snapshotDaySchema>;
 
 /** All that the widgets and the watch know. It holds no mood and no notes. */
 export const widgetSnapshotSchema = snapshotDaySchema
-  .omit({ activities: true })
+  .pick({ date: true, points: true, goal: true, quoteText: true })
   .extend({
     nextActivityId: idSchema.nullable(),
     nextActivityTitle: z.string().nullable(),
@@ -30,6 +33,8 @@ export const widgetSnapshotSchema = snapshotDaySchema
     pointsPerActivity: z.int(),
     /** Today and the coming days, so that a reader can turn over at midnight by itself. */
     days: z.array(snapshotDaySchema),
+    /** The recent watch ticks that these figures already allow for. The watch adds its others. */
+    appliedTicks: z.array(z.string()),
   });
 export type WidgetSnapshot = z.infer<typeof widgetSnapshotSchema>;
 

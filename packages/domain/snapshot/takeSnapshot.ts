@@ -8,19 +8,26 @@ import type { Surroundings } from "../reminder/notificationPlan";
 import { POINT_RULES, scoreOn } from "../score/points";
 import type { SnapshotDay, WidgetSnapshot } from "./snapshotSchema";
 
+// The watch receives the snapshot as one message, whose size is limited.
+const MAX_ACTIVITIES_A_DAY = 50;
+
 function snapshotDay(
   records: Records,
   date: Day,
   { catalogue, uses24Hour }: Surroundings,
 ): SnapshotDay {
+  const { quote } = contentOn(records.dailyContent, date, catalogue);
+  const agenda = agendaOf(records.activities, date);
   return {
     date,
     points: scoreOn(records.scoreEvents, date),
     goal: records.settings.dailyGoal,
-    quoteText:
-      contentOn(records.dailyContent, date, catalogue).quote?.text ?? "",
-    activities: agendaOf(records.activities, date)
+    quoteText: quote?.text ?? "",
+    quoteAuthor: quote?.author ?? null,
+    idleText: agenda.length > 0 ? "All done for today" : "Nothing planned yet",
+    activities: agenda
       .filter((activity) => !isDone(activity))
+      .slice(0, MAX_ACTIVITIES_A_DAY)
       .map(({ id, title, startTime }) => ({
         id,
         title,
@@ -36,16 +43,16 @@ export function takeSnapshot(
 ): WidgetSnapshot {
   const { day } = surroundings.now;
   const today = snapshotDay(records, day, surroundings);
-  const {
-    activities: [next],
-    ...figures
-  } = today;
+  const [next] = today.activities;
   const coming = daysIn({
     from: shiftDay(day, 1),
     to: shiftDay(day, DAYS_AHEAD),
   });
   return {
-    ...figures,
+    date: day,
+    points: today.points,
+    goal: today.goal,
+    quoteText: today.quoteText,
     nextActivityId: next?.id ?? null,
     nextActivityTitle: next?.title ?? null,
     nextActivityTime: next?.time ?? null,
@@ -54,5 +61,6 @@ export function takeSnapshot(
       today,
       ...coming.map((date) => snapshotDay(records, date, surroundings)),
     ],
+    appliedTicks: records.deviceMarks.appliedTicks,
   };
 }

@@ -28,21 +28,33 @@ export function isInCalendar(records: Records, activity: DayActivity): boolean {
   );
 }
 
-export function queueCalendarJob(
-  records: Records,
+export function calendarJobOf(
   { id, date, calendarEventId }: DayActivity,
   wanted: boolean,
-): Records {
-  const waiting = jobFor(records, id);
-  if (!wanted && !waiting && calendarEventId === null) return records;
-  const dates = [...new Set([...(waiting?.dates ?? []), date])];
-  return withJob(records, id, {
+  earlierDates: readonly Day[] = [],
+): CalendarJob {
+  const dates = [...new Set([...earlierDates, date])];
+  return {
     activityId: id,
     eventId: calendarEventId,
     wanted,
     dates,
     explained: false,
-  });
+  };
+}
+
+export function queueCalendarJob(
+  records: Records,
+  activity: DayActivity,
+  wanted: boolean,
+): Records {
+  const waiting = jobFor(records, activity.id);
+  if (!wanted && !waiting && activity.calendarEventId === null) return records;
+  return withJob(
+    records,
+    activity.id,
+    calendarJobOf(activity, wanted, waiting?.dates),
+  );
 }
 
 /** Notes the event that `job` left. A newer job for the same activity stays, and learns of it. */

@@ -49,7 +49,9 @@ export function addFavorite(
   );
 }
 
-export function dropFavorite(records: Records, { id }: Favorite): Records {
-  const favorites = records.favorites.filter((favorite) => favorite.id !== id);
-  return withdrawPoints({ ...records, favorites }, id);
+export function dropFavorite(records: Records, contentId: string): Records {
+  const saved = favoriteOf(records.favorites, contentId);
+  if (!saved) return records;
+  const favorites = records.favorites.filter((favorite) => favorite !== saved);
+  return withdrawPoints({ ...records, favorites }, saved.id);
 }

@@ -1,0 +1,96 @@
+import { isDone } from "@daylark/domain/activity/activityStatus";
+import { onDay } from "@daylark/domain/records/byDay";
+import type { Records } from "@daylark/domain/records/records";
+import { targetOf } from "@daylark/domain/reminder/notificationIds";
+import {
+  type PlannedNotification,
+  planNotifications,
+  type Surroundings,
+} from "@daylark/domain/reminder/notificationPlan";
+import type { Scheduler } from "@daylark/platform";
+
+export type ReminderHealth =
+  "on" | "denied" | "undetermined" | "late" | "failing";
+
+function isOpenReminder(records: Records, id: string): boolean {
+  const target = targetOf(id);
+  return (
+    target.kind === "reminder" &&
+    onDay(records.activities, target.date).some(
+      (activity) => activity.id === target.activityId && !isDone(activity),
+    )
+  );
+}
+
+function isSame(
+  a: PlannedNotification,
+  b: PlannedNotification | undefined,
+): boolean {
+  return (
+    a.title === b?.title &&
+    a.body === b.body &&
+    a.fireAt.getTime() === b.fireAt.getTime()
+  );
+}
+
+/** Returns the one routine that brings the scheduler into line with the records. It never rejects. */
+export function createNotificationSync(
+  scheduler: Scheduler,
+): (records: Records, surroundings: Surroundings) => Promise<ReminderHealth> {
+  // Starts empty, so a launch schedules everything afresh: Android still lists alarms lost to a force-stop.
+  const sent = new Map<string, PlannedNotification>();
+
+  async function reconcile(
+    records: Records,
+    surroundings: Surroundings,
+  ): Promise<ReminderHealth> {
+    const [permission, pending, delivered] = await Promise.all([
+      scheduler.permission(),
+      scheduler.pendingIds(),
+      scheduler.deliveredIds(),
+    ]);
+    const plan = planNotifications(records, surroundings);
+    const wanted = new Set(plan.map(({ id }) => id));
+    const calls: Promise<void>[] = [];
+
+    for (const id of pending) {
+      const fireAt = sent.get(id)?.fireAt;
+      // An inexact Android alarm is still on its way after its time.
+      const isOnItsWay =
+        fireAt !== undefined &&
+        fireAt <= surroundings.now.at &&
+        isOpenReminder(records, id);
+      if (!wanted.has(id) && !isOnItsWay) calls.push(scheduler.cancel(id));
+    }
+    for (const id of delivered) {
+      if (targetOf(id).kind === "reminder" && !isOpenReminder(records, id))
+        calls.push(scheduler.dismiss(id));
+    }
+    // Cancelling comes first, to stay under the limit on pending notifications.
+    const cleared = await Promise.allSettled(calls);
+    if (permission !== "granted") return permission;
+
+    const due = plan.filter(
+      (item) => !pending.includes(item.id) || !isSame(item, sent.get(item.id)),
+    );
+    const scheduled = await Promise.allSettled(
+      due.map(async (item) => {
+        sent.delete(item.id);
+        await scheduler.schedule(
+          item.id,
+          item.fireAt,
+          item.title,
+          item.body,
+          item.kind,
+        );
+        sent.set(item.id, item);
+      }),
+    );
+    if ([...cleared, ...scheduled].some(({ status }) => status === "rejected"))
+      return "failing";
+    return (await scheduler.firesOnTime()) ? "on" : "late";
+  }
+
+  return (records, surroundings) =>
+    reconcile(records, surroundings).catch(() => "failing");
+}

@@ -8,6 +8,7 @@ module.exports = {
   projects: ["ios", "android"].map((platform) => ({
     preset: `jest-expo/${platform}`,
     roots: ["<rootDir>/test"],
+    setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
       pattern.replace("(?!(", `(?!(${UNCOMPILED.join("|")}|`),
     ),

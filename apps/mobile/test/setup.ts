@@ -1,0 +1,6 @@
+import "./native/asyncStorage";
+import "./native/calendar";
+import "./native/device";
+import "./native/notifications";
+import "./native/pickerDialog";
+import "./native/sharing";

@@ -76,6 +76,7 @@ const config: ExpoConfig = {
   // Plugins edit a file in the reverse of this order, so the first has the last word.
   plugins: [
     "./plugins/withoutPush.ts",
+    "./plugins/withAccentColor.ts",
     "./plugins/withAppGroupName.ts",
     "./plugins/withOfflineRelease.ts",
     "./plugins/withPrivateWidgetImages.ts",

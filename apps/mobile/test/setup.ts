@@ -1,5 +1,6 @@
 import "./native/asyncStorage";
 import "./native/calendar";
+import "./native/container";
 import "./native/device";
 import "./native/notifications";
 import "./native/pickerDialog";

@@ -1,9 +1,10 @@
-import { mean, sum, sumsqrd } from "jstat";
+import { sum, sumsqrd } from "jstat";
 
 import { type DayRange, dayNumber } from "../day/day";
 import { positivityIndex } from "./positivityIndex";
-import { chanceOf } from "./stats/evidence";
-import { fitSwings } from "./stats/fitSwings";
+import { type Column, dotProduct, subtractShare } from "./stats/column";
+import { chanceOf, type Effect, POINTS_A_STEP } from "./stats/evidence";
+import { fitSteadySwings } from "./stats/fitSwings";
 import {
   createSwingFilter,
   LEAST_VARIANCE,
@@ -13,52 +14,45 @@ import {
 /** A logged day's entries: how many, and what their values add up to. */
 export type MoodTotal = { date: string; sum: number; count: number };
 
-type Period = {
-  days: Set<MoodTotal>;
-  entries: number;
-  average: number;
-  index: number | null;
-};
+type Period = { flags: Column; logged: number; index: number };
 
 /** Logged days needed in each period. */
 export const MIN_DAYS_TO_COMPARE = 3;
 
-const FALSE_CHANGE_BUDGET = 0.06;
+const FALSE_CHANGE_BUDGET = 0.05;
 
-function periodOf(days: MoodTotal[], { from, to }: DayRange): Period {
-  const inside = days.filter(({ date }) => date >= from && date <= to);
-  const total = sum(inside.map((day) => day.sum));
-  const entries = sum(inside.map((day) => day.count));
-  return {
-    days: new Set(inside),
-    entries,
-    average: total / entries,
-    index: positivityIndex(total, entries),
-  };
-}
-
-function moodOf(day: MoodTotal): number {
-  return day.sum / day.count;
-}
-
-function weightIn(period: Period, day: MoodTotal): number {
-  return period.days.has(day) ? day.count / period.entries : 0;
-}
-
-/** The standard error that this person's swings give the gap between two periods. */
-function ordinaryGap(days: MoodTotal[], now: Period, then: Period): number {
-  const times = days.map((day) => dayNumber(day.date));
-  // The change in question must not count as one of the ordinary swings.
-  const shift =
-    mean(Array.from(now.days, moodOf)) - mean(Array.from(then.days, moodOf));
-  const moods = days.map(
-    (day) => moodOf(day) - (now.days.has(day) ? shift : 0),
+function periodOf(days: MoodTotal[], { from, to }: DayRange): Period | null {
+  const flags = days.map(({ date }) => Number(date >= from && date <= to));
+  const inside = days.filter((_, day) => flags[day]);
+  const index = positivityIndex(
+    sum(inside.map((day) => day.sum)),
+    sum(inside.map((day) => day.count)),
   );
-  const swings = fitSwings(times, moods);
-  const squares = sumsqrd(createSwingFilter(times, swings).surprises(moods));
-  const variance = Math.max(LEAST_VARIANCE, squares / (days.length - 2));
-  const weights = days.map((day) => weightIn(now, day) - weightIn(then, day));
-  return Math.sqrt(variance * swingVarianceOf(times, weights, swings));
+  return index === null || inside.length < MIN_DAYS_TO_COMPARE
+    ? null
+    : { flags, logged: inside.length, index };
+}
+
+/** Each day counts once here, so one day of many entries is not a change. */
+function gapInDayMeans(days: MoodTotal[], now: Period, then: Period): Effect {
+  const times = days.map((day) => dayNumber(day.date));
+  const moods = days.map((day) => day.sum / day.count);
+  const weights = subtractShare(
+    now.flags.map((flag) => flag / now.logged),
+    1 / then.logged,
+    then.flags,
+  );
+  const size = dotProduct(weights, moods);
+
+  // The change in question must not count as one of the ordinary swings.
+  const ordinary = subtractShare(moods, size, now.flags);
+  const swings = fitSteadySwings(times, ordinary);
+  const squares = sumsqrd(createSwingFilter(times, swings).surprises(ordinary));
+  const freedom = days.length - 2;
+  const variance =
+    Math.max(LEAST_VARIANCE, squares / freedom) *
+    swingVarianceOf(times, weights, swings);
+  return { size, error: Math.sqrt(variance), freedom };
 }
 
 /**
@@ -73,13 +67,12 @@ export function judgeMoodChange(
   const logged = days.filter((day) => day.count > 0);
   const now = periodOf(logged, period);
   const then = periodOf(logged, before);
-  if (Math.min(now.days.size, then.days.size) < MIN_DAYS_TO_COMPARE)
-    return "tooFew";
-  if (now.index === then.index) return "same";
+  if (!now || !then) return "tooFew";
 
-  const size = now.average - then.average;
-  const error = ordinaryGap(logged, now, then);
-  const chance = chanceOf({ size, error, freedom: logged.length - 2 });
-  if (chance > FALSE_CHANGE_BUDGET) return "same";
-  return size > 0 ? "up" : "down";
+  const shown = now.index - then.index;
+  if (shown === 0) return "same";
+  const gap = gapInDayMeans(logged, now, then);
+  const indexesAgree = shown / (POINTS_A_STEP * gap.size) >= 0.5;
+  if (!indexesAgree || chanceOf(gap) > FALSE_CHANGE_BUDGET) return "same";
+  return shown > 0 ? "up" : "down";
 }

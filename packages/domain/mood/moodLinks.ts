@@ -1,5 +1,6 @@
 import { sizeClearLinks } from "./stats/clearLinks";
-import type { Column } from "./stats/regression";
+import type { Column } from "./stats/column";
+import { POINTS_A_STEP } from "./stats/evidence";
 
 /** A logged day: `mood` is the mean of its entries, from 1 to 5. */
 export type MoodDay = { date: string; mood: number; factors: string[] };
@@ -21,7 +22,6 @@ export type FactorReading = {
 };
 
 const MIN_DAYS_A_SIDE = 5;
-const POINTS_A_STEP = 25;
 
 function flagsByFactor(days: MoodDay[]): Map<string, Column> {
   const columns = new Map<string, Column>();
@@ -82,7 +82,8 @@ export function weighFactors(days: MoodDay[]): FactorReading[] {
       .map(({ flags }) => flags),
   );
   return factors.map(({ flags, plain }) => {
-    const difference = POINTS_A_STEP * (sizes.get(flags) ?? 0);
+    const points = POINTS_A_STEP * (sizes.get(flags) ?? 0);
+    const difference = Math.max(-100, Math.min(100, points));
     // The rounded with and without figures beside a link must show its sign.
     const agrees = Math.sign(difference) * plain.difference >= 1;
     return agrees ? { ...plain, verdict: "clear", difference } : plain;

@@ -1,6 +1,10 @@
 import { normal, studentt } from "jstat";
 
-import type { Effect } from "./regression";
+/** A size in mood steps, its standard error and their degrees of freedom. */
+export type Effect = { size: number; error: number; freedom: number };
+
+/** Index points between one face and the next. */
+export const POINTS_A_STEP = 25;
 
 /** How often chance alone gives an effect this large, up or down. */
 export function chanceOf({ size, error, freedom }: Effect): number {

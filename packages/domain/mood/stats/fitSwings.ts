@@ -2,31 +2,30 @@ import { sum, sumsqrd } from "jstat";
 
 import { createSwingFilter, LEAST_VARIANCE, type Swings } from "./swings";
 
-const MEMORIES = [
-  { lingering: 0.3, carryOver: 0.1, prior: 0.15 },
-  { lingering: 0.65, carryOver: 0.35, prior: 0.35 },
-  { lingering: 0.7, carryOver: 0.6, prior: 0.35 },
-  { lingering: 0.8, carryOver: 0.82, prior: 0.15 },
+type Pattern = Swings & { prior: number };
+
+const STEADY: Pattern[] = [
+  { lingering: 0.3, carryOver: 0.1, drift: 0, prior: 2 },
+  { lingering: 0.65, carryOver: 0.35, drift: 0, prior: 4 },
+  { lingering: 0.7, carryOver: 0.6, drift: 0, prior: 4 },
+  { lingering: 0.75, carryOver: 0.84, drift: 0, prior: 2 },
 ];
-const DRIFTS = [
-  { drift: 0, prior: 0.5 },
-  { drift: 0.003, prior: 0.3 },
-  { drift: 0.025, prior: 0.2 },
+const DRIFTING: Pattern[] = [
+  { lingering: 0.55, carryOver: 0.3, drift: 0.003, prior: 3 },
+  { lingering: 0.55, carryOver: 0.3, drift: 0.025, prior: 2 },
+  { lingering: 0.75, carryOver: 0.65, drift: 0.012, prior: 4 },
 ];
-const PATTERNS = MEMORIES.flatMap((memory) =>
-  DRIFTS.map(({ drift, prior }) => ({
-    ...memory,
-    drift,
-    prior: prior * memory.prior,
-  })),
-);
 
 /**
  * Blends the patterns by how well each explains the moods. A few weeks cannot
  * tell them apart, and then the blend stays near a moderate carry-over.
  */
-export function fitSwings(times: number[], moods: number[]): Swings {
-  const fits = PATTERNS.map((pattern) => {
+function blendPatterns(
+  patterns: Pattern[],
+  times: number[],
+  moods: number[],
+): Swings {
+  const fits = patterns.map((pattern) => {
     const { surprises, logSpread } = createSwingFilter(times, pattern);
     const squares = sumsqrd(surprises(moods)) + LEAST_VARIANCE;
     const fit = -logSpread - ((moods.length - 1) / 2) * Math.log(squares);
@@ -45,4 +44,14 @@ export function fitSwings(times: number[], moods: number[]): Swings {
     carryOver: blend("carryOver"),
     drift: blend("drift"),
   };
+}
+
+/** Swings around a level that may wander. */
+export function fitDriftingSwings(times: number[], moods: number[]): Swings {
+  return blendPatterns([...STEADY, ...DRIFTING], times, moods);
+}
+
+/** Swings around a fixed level, so that slow waves count as swings too. */
+export function fitSteadySwings(times: number[], moods: number[]): Swings {
+  return blendPatterns(STEADY, times, moods);
 }

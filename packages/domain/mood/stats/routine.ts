@@ -1,36 +1,48 @@
 import { sum } from "jstat";
 
-import type { Column } from "./regression";
+import { type Column, countSwitches } from "./column";
 
-// Chi-squared values that a factor without a routine passes about 1 time in 50.
+export type Week = { weekdays: Column; weekends: Column; sizes: number[] };
+
+// Chi-squared values that a factor without a routine seldom reaches.
 const WEEKEND_BAR = 5.4;
 const WEEKDAY_BAR = 14;
-const TURNING_POINT_BAR = 10.5;
+const TURNING_POINT_BAR = 12;
 
-export function countSwitches(flags: Column): number {
-  return flags.filter((flag, day) => day > 0 && flag !== flags[day - 1]).length;
+function countByWeekday(weekdays: Column): number[] {
+  const counts = [0, 0, 0, 0, 0, 0, 0];
+  for (const weekday of weekdays) counts[weekday] = (counts[weekday] ?? 0) + 1;
+  return counts;
 }
 
-/** How common the factor is in each day's group, and how unevenly. */
-function sharesBy(
-  groups: number[],
-  flags: Column,
-): { shares: Column; unevenness: number } {
-  const sizes = [0, 0, 0, 0, 0, 0, 0];
-  const counts = [...sizes];
-  groups.forEach((group, day) => {
-    sizes[group] = (sizes[group] ?? 0) + 1;
-    counts[group] = (counts[group] ?? 0) + (flags[day] ?? 0);
-  });
-  const overall = sum(counts) / flags.length;
-  const shares = counts.map((count, group) => count / (sizes[group] || 1));
-  const squares = shares.map(
-    (share, group) => (sizes[group] ?? 0) * (share - overall) ** 2,
+function isWeekend(weekday: number): boolean {
+  return weekday === 0 || weekday === 6;
+}
+
+function splitAtWeekend(counts: number[]): number[] {
+  const weekend = sum(counts.filter((_, weekday) => isWeekend(weekday)));
+  return [weekend, sum(counts) - weekend];
+}
+
+function unevenness(counts: number[], sizes: number[]): number {
+  const share = sum(counts) / sum(sizes);
+  const squares = sizes.map(
+    (size, group) => ((counts[group] ?? 0) - share * size) ** 2 / (size || 1),
   );
-  return {
-    shares: groups.map((group) => shares[group] ?? 0),
-    unevenness: sum(squares) / (overall * (1 - overall)),
-  };
+  return sum(squares) / (share * (1 - share));
+}
+
+/** How common the factor is on each day's weekday, if that varies. */
+function weeklyPattern(
+  flags: Column,
+  { weekdays, weekends, sizes }: Week,
+): Column[] {
+  const counts = countByWeekday(weekdays.filter((_, day) => flags[day]));
+  if (unevenness(counts, sizes) > WEEKDAY_BAR) {
+    return [weekdays.map((day) => (counts[day] ?? 0) / (sizes[day] ?? 1))];
+  }
+  const split = unevenness(splitAtWeekend(counts), splitAtWeekend(sizes));
+  return split > WEEKEND_BAR ? [weekends] : [];
 }
 
 /** The days after the factor became much more or less common, if it did. */
@@ -56,19 +68,18 @@ function turningPoint(flags: Column): Column[] {
     : [];
 }
 
+export function describeWeek(weekdays: Column): Week {
+  return {
+    weekdays,
+    weekends: weekdays.map((weekday) => Number(isWeekend(weekday))),
+    sizes: countByWeekday(weekdays),
+  };
+}
+
 /**
  * The calendar patterns that a factor follows. Mood may follow them too, so
- * they are held when that factor is tested, and cost other factors nothing.
+ * they are taken out when that factor is tested, at no cost to the others.
  */
-export function routineOf(
-  flags: Column,
-  { weekdays, weekends }: { weekdays: Column; weekends: Column },
-): Column[] {
-  const byWeekday = sharesBy(weekdays, flags);
-  const byWeekend = sharesBy(weekends, flags);
-  return [
-    ...(byWeekend.unevenness > WEEKEND_BAR ? [weekends] : []),
-    ...(byWeekday.unevenness > WEEKDAY_BAR ? [byWeekday.shares] : []),
-    ...turningPoint(flags),
-  ];
+export function routineOf(flags: Column, week: Week): Column[] {
+  return [...weeklyPattern(flags, week), ...turningPoint(flags)];
 }

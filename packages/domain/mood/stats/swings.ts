@@ -14,7 +14,7 @@ export type SwingFilter = {
 
 const UNKNOWN_LEVEL = 1e7;
 
-/** Five faces cannot show smaller swings: this is the variance of rounding. */
+/** The variance that rounding to a face gives the mean of two entries. */
 export const LEAST_VARIANCE = 1 / 24;
 
 /** A Kalman filter over day numbers, so a gap fades what came before it. */

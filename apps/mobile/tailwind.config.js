@@ -19,7 +19,19 @@ module.exports = {
       medium: "Inter_500Medium",
       semibold: "Inter_600SemiBold",
     },
+    // Space is in px and type in rem, so that larger text grows alone in a browser, as on a phone.
+    spacing: Object.fromEntries(
+      Array.from({ length: 97 }, (_, i) => [i / 2, `${i * 2}px`]),
+    ),
+    borderRadius: {
+      lg: "8px",
+      xl: "12px",
+      "2xl": "16px",
+      "3xl": "24px",
+      full: "9999px",
+    },
     extend: {
+      maxWidth: { page: "768px", dialog: "448px" },
       colors: Object.fromEntries(names.map((name) => [name, `var(--${name})`])),
     },
   },

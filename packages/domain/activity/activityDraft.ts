@@ -40,15 +40,14 @@ export function blankDraft(
   };
 }
 
-export function planOf(activity: DayActivity): ActivityPlan {
-  return activityPlanSchema.parse(activity);
-}
-
 export function draftOf(activity: DayActivity): ActivityDraft {
-  return { ...planOf(activity), durationMin: String(activity.durationMin) };
+  return {
+    ...activityPlanSchema.parse(activity),
+    durationMin: String(activity.durationMin),
+  };
 }
 
-export function dateProblem(
+function dateProblem(
   date: Day,
   existing: DayActivity | undefined,
   today: Day,

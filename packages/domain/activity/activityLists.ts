@@ -1,7 +1,8 @@
 import { type Day, type DayRange, shiftDay } from "../day/day";
 import { type ByDay, onDay, within } from "../records/byDay";
 import { sortedBy } from "../records/sortedBy";
-import type { DayActivity } from "./activitySchema";
+import type { Category, DayActivity } from "./activitySchema";
+import { isDone } from "./activityStatus";
 
 const SUGGESTIONS = 8;
 
@@ -10,6 +11,13 @@ export function agendaOf(
   day: Day,
 ): DayActivity[] {
   return sortedBy(onDay(activities, day), (activity) => activity.startTime);
+}
+
+export function doneOn(
+  activities: ByDay<DayActivity>,
+  day: Day,
+): DayActivity[] {
+  return agendaOf(activities, day).filter(isDone);
 }
 
 export function routineRange(today: Day): DayRange {
@@ -21,9 +29,11 @@ export function routineActivities(
   activities: ByDay<DayActivity>,
   day: Day,
   today: Day,
+  category?: Category,
 ): DayActivity[] {
   const latest = new Map<string, DayActivity>();
   for (const activity of within(activities, routineRange(today)).reverse()) {
+    if (category && activity.category !== category) continue;
     if (!latest.has(activity.title)) latest.set(activity.title, activity);
   }
   const planned = new Set(onDay(activities, day).map(({ title }) => title));

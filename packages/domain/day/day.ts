@@ -55,3 +55,17 @@ export function daysAround(instant: string): DayRange {
   const number = Math.floor(Date.parse(instant) / DAY_MS);
   return { from: dayAt(number - 1), to: dayAt(number + 1) };
 }
+
+export const WEEKDAYS = [
+  "Sunday",
+  "Monday",
+  "Tuesday",
+  "Wednesday",
+  "Thursday",
+  "Friday",
+  "Saturday",
+];
+
+export function weekFrom(firstWeekday: number): string[] {
+  return [...WEEKDAYS.slice(firstWeekday), ...WEEKDAYS.slice(0, firstWeekday)];
+}

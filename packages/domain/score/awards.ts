@@ -7,8 +7,8 @@ import {
   withoutRecords,
   withRecord,
 } from "../records/records";
-import { goalOn } from "./dailyGoal";
-import { eventsFrom, POINT_RULES, scoreOn } from "./points";
+import { meetsGoal } from "./dailyGoal";
+import { eventsFrom, POINT_RULES } from "./points";
 import type { Achievement, PointSource } from "./scoreSchema";
 import { logAchievement, reachedOn, runAfter, runBefore } from "./streak";
 
@@ -32,11 +32,8 @@ export function checkGoal(
   day: Day,
   context: ChangeContext,
 ): Records {
-  const { goalLog, scoreEvents } = records;
-  if (
-    reachedOn(goalLog, day) ||
-    scoreOn(scoreEvents, day) < goalOn(records, day, context.now.day)
-  ) {
+  const { goalLog } = records;
+  if (reachedOn(goalLog, day) || !meetsGoal(records, day, context.now.day)) {
     return records;
   }
   let next = achieve(records, "goal_reached", day, context);

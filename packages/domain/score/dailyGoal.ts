@@ -1,5 +1,6 @@
 import { type Day, shiftDay } from "../day/day";
 import type { Records } from "../records/records";
+import { scoreOn } from "./points";
 import type { GoalLog } from "./scoreSchema";
 
 type Goals = Pick<Records, "settings" | "goalLog">;
@@ -15,6 +16,10 @@ export function goalOn(
       ? goalLog.earlierGoals.find(({ before }) => day < before)
       : undefined;
   return earlier?.goal ?? settings.dailyGoal;
+}
+
+export function meetsGoal(records: Records, day: Day, today: Day): boolean {
+  return scoreOn(records.scoreEvents, day) >= goalOn(records, day, today);
 }
 
 /** Pins the goals of all days before today, so that today's can change. */

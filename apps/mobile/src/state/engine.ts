@@ -9,6 +9,7 @@ import {
 import { momentOf } from "@daylark/domain/day/moment";
 import { turnDay } from "@daylark/domain/day/turnDay";
 import type { Records } from "@daylark/domain/records/records";
+import { meetsGoal } from "@daylark/domain/score/dailyGoal";
 import { reachedOn } from "@daylark/domain/score/streak";
 import type { HeadlessPorts } from "@daylark/platform";
 import pLimit from "p-limit";
@@ -75,7 +76,9 @@ export function createEngine(
       now,
       celebration:
         newlyReachedDay(before, records, now.day) ??
-        (isNewDay ? null : celebration),
+        (!isNewDay && celebration && meetsGoal(records, celebration, now.day)
+          ? celebration
+          : null),
       shownDay: isNewDay ? null : shownDay,
     }));
     if (isNewDay || records !== before) aftercare.catchUp();

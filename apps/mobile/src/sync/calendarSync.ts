@@ -11,12 +11,11 @@ import { findById } from "@daylark/domain/records/byDay";
 import type { CalendarEntry, CalendarPort } from "@daylark/platform";
 
 import type { Need } from "../db/recordStore";
+import { CALENDAR_OBSTACLES, chosenCalendar } from "./calendarChoices";
 import { unchanged, type Workbench } from "./workbench";
 
-const NO_ACCESS = new Error("Daylark has no access to your calendar.");
-const NO_CALENDAR = new Error(
-  "This phone has no calendar that takes new events.",
-);
+const NO_ACCESS = new Error(CALENDAR_OBSTACLES.access);
+const NO_CALENDAR = new Error(CALENDAR_OBSTACLES.none);
 
 function entryOf(activity: DayActivity): CalendarEntry {
   const { id, title, note, date, startTime } = activity;
@@ -64,8 +63,7 @@ export async function runCalendarJob(
       ? eventId
       : null;
 
-  const calendars = await calendar.writableCalendars();
-  const target = calendars.find(({ id }) => id === calendarId) ?? calendars[0];
+  const target = chosenCalendar(await calendar.writableCalendars(), calendarId);
   if (!target) throw NO_CALENDAR;
   return calendar.create(target.id, entryOf(activity));
 }
@@ -76,7 +74,7 @@ function explanation(job: CalendarJob, error: unknown): string {
     : "An event could not be removed from your calendar.";
   const why =
     [NO_ACCESS, NO_CALENDAR].find((known) => known === error)?.message ??
-    "The calendar refused the change.";
+    CALENDAR_OBSTACLES.failure;
   return `${what} ${why} Daylark will try again.`;
 }
 

@@ -3,6 +3,7 @@ const light = {
   card: "#ffffff",
   ink: "#1c1917",
   muted: "#57534e",
+  faint: "#78716c",
   line: "#e7e5e4",
   /** The edge of a control, at 3:1 against card and backdrop. */
   edge: "#8c857f",
@@ -22,6 +23,7 @@ const dark: Colors = {
   card: "#292524",
   ink: "#fafaf9",
   muted: "#d6d3d1",
+  faint: "#a8a29e",
   line: "#44403c",
   edge: "#8c857f",
   amber: "#f59e0b",

@@ -2,12 +2,18 @@ import type { ReactElement } from "react";
 
 import { Text, type TextProps, type TextStyle } from "react-native";
 
+// These sit where there is no room to grow: in the ring, the tab bar and the charts.
+const FIXED = {
+  display: "font-semibold text-[44px] leading-[52px]",
+  tag: "font-medium text-[12px] leading-[16px]",
+};
+
 const VARIANTS = {
-  display: "font-semibold text-5xl leading-[56px]",
+  ...FIXED,
   figure: "font-semibold text-2xl",
-  title: "font-semibold text-2xl",
+  title: "font-semibold text-xl",
   heading: "font-semibold text-lg",
-  quote: "font-medium text-lg",
+  quote: "font-medium text-[1.375rem] leading-[1.875rem]",
   strong: "font-medium text-base",
   body: "font-regular text-base",
   label: "font-medium text-sm",
@@ -39,10 +45,11 @@ export function Txt({
 }: Props): ReactElement {
   return (
     <Text
-      className={`${VARIANTS[variant]} ${TONES[tone]} ${className}`}
+      className={`max-w-full ${VARIANTS[variant]} ${TONES[tone]} ${className}`}
       style={
         variant === "display" || variant === "figure" ? TABULAR : undefined
       }
+      maxFontSizeMultiplier={variant in FIXED ? 1.15 : undefined}
       {...rest}
     />
   );

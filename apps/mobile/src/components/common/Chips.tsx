@@ -1,0 +1,82 @@
+import type { ReactElement } from "react";
+
+import { View } from "react-native";
+
+import { Labelled } from "./Labelled";
+import { Touchable } from "./Touchable";
+import { Txt } from "./Txt";
+
+type ChipProps = {
+  label: string;
+  role?: "radio" | "checkbox";
+  chosen?: boolean;
+  onPress(): void;
+};
+
+export function Chip({
+  label,
+  role,
+  chosen,
+  onPress,
+}: ChipProps): ReactElement {
+  return (
+    <Touchable
+      role={role}
+      aria-label={label}
+      aria-checked={chosen}
+      onPress={onPress}
+      className="max-w-[250px] justify-center rounded-3xl py-1"
+    >
+      <View
+        className={`rounded-3xl border px-3.5 py-2 ${chosen ? "border-primary bg-primary" : "border-edge bg-card"}`}
+      >
+        <Txt
+          variant="label"
+          tone={chosen ? "inverse" : "ink"}
+          numberOfLines={role ? undefined : 1}
+        >
+          {label}
+        </Txt>
+      </View>
+    </Touchable>
+  );
+}
+
+type ChoiceProps<T> = {
+  label: string;
+  options: readonly T[];
+  /** Several may be chosen. */
+  multiple?: boolean;
+  chosen: readonly T[];
+  nameOf?(option: T): string;
+  onChoose(option: T): void;
+};
+
+export function ChipChoice<T>({
+  label,
+  options,
+  multiple,
+  chosen,
+  nameOf = String,
+  onChoose,
+}: ChoiceProps<T>): ReactElement {
+  return (
+    <Labelled label={label}>
+      <View
+        role={multiple ? "group" : "radiogroup"}
+        aria-label={label}
+        className="-my-1 flex-row flex-wrap gap-x-2"
+      >
+        {options.map((option) => (
+          <Chip
+            key={String(option)}
+            label={nameOf(option)}
+            role={multiple ? "checkbox" : "radio"}
+            chosen={chosen.includes(option)}
+            onPress={() => onChoose(option)}
+          />
+        ))}
+      </View>
+    </Labelled>
+  );
+}

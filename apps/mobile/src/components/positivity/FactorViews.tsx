@@ -1,0 +1,89 @@
+import type { ReactElement } from "react";
+
+import type { FactorFigures } from "@daylark/domain/mood/moodFactors";
+import { countOf } from "@daylark/domain/text/countOf";
+import Plus from "lucide-react-native/icons/plus";
+import TrendingDown from "lucide-react-native/icons/trending-down";
+import TrendingUp from "lucide-react-native/icons/trending-up";
+import { View } from "react-native";
+
+import { useNavigator } from "../../navigation/routes";
+import { Button } from "../common/Button";
+import { Txt } from "../common/Txt";
+import { Finding } from "./Finding";
+import {
+  activityOf,
+  factorName,
+  linkSize,
+  linkTitle,
+  whatIsNeeded,
+} from "./factorWords";
+import { IndexBar } from "./IndexBar";
+
+function WithAndWithout({ factor }: { factor: FactorFigures }): ReactElement {
+  const sides = [
+    {
+      name: "With",
+      index: factor.indexWith,
+      detail: countOf(factor.daysWith, "day"),
+    },
+    {
+      name: "Without",
+      index: factor.indexWithout,
+      detail: countOf(factor.daysWithout, "day"),
+    },
+  ];
+  return (
+    <View className="flex-row flex-wrap gap-x-4 gap-y-2">
+      {sides.map((side) => (
+        <View
+          key={side.name}
+          className={`max-w-full grow ${factor.verdict === "clear" ? "basis-full" : "basis-[9rem]"}`}
+        >
+          <IndexBar {...side} isThin={factor.verdict !== "clear"} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export function ClearLink({ link }: { link: FactorFigures }): ReactElement {
+  const navigator = useNavigator();
+  const isBetter = link.difference > 0;
+  return (
+    <Finding
+      testID="positivity.link"
+      icon={isBetter ? TrendingUp : TrendingDown}
+      title={linkTitle(link)}
+      text={linkSize(link)}
+    >
+      <WithAndWithout factor={link} />
+      {link.kind === "category" && isBetter && (
+        <Button
+          icon={Plus}
+          label={`Plan ${activityOf(link.name)}`}
+          className="mt-1"
+          onPress={() =>
+            navigator.navigate("Activity", { category: link.name })
+          }
+        />
+      )}
+    </Finding>
+  );
+}
+
+export function OpenFactor({
+  factor,
+}: {
+  factor: FactorFigures;
+}): ReactElement {
+  return (
+    <View testID="positivity.factor" className="gap-1.5">
+      <Txt variant="label">{factorName(factor)}</Txt>
+      <WithAndWithout factor={factor} />
+      <Txt variant="caption" tone="muted">
+        {whatIsNeeded(factor)}
+      </Txt>
+    </View>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from "react";
+
+import type { PositivityReport } from "@daylark/domain/mood/positivityReport";
+
+import { TrendChart } from "../charts/TrendChart";
+import { Group } from "../common/Group";
+import { Panel } from "../common/Panel";
+import { Txt } from "../common/Txt";
+import { MoodCalendar } from "./MoodCalendar";
+
+export function TrendSection({ trend, range }: PositivityReport): ReactElement {
+  return (
+    <>
+      <Group title="Trend">
+        <Panel>
+          <TrendChart trend={trend} range={range} />
+          <Txt variant="caption" tone="muted">
+            Each day shows the index of the 7 days up to it. Days you did not
+            log stay blank.
+          </Txt>
+        </Panel>
+      </Group>
+      <Group title="Day by day">
+        <MoodCalendar period={range} />
+      </Group>
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReactElement } from "react";
+
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import { View } from "react-native";
+
+import { Banner } from "../common/Banner";
+import { COLUMN } from "../common/Page";
+import { useServices, useSessionState } from "./services";
+
+export function Notices(): ReactElement | null {
+  const { store, catchUp } = useServices().session;
+  const saveFailed = useSessionState((state) => state.saveFailed);
+  const notices = useSessionState((state) => state.notices);
+  if (!saveFailed && notices.length === 0) return null;
+
+  return (
+    <View className={`${COLUMN} gap-2 pt-2`}>
+      {saveFailed && (
+        <Banner
+          isProblem
+          icon={CircleAlert}
+          text="Your latest changes could not be saved. They are still here, and Daylark keeps trying. Is the phone's storage full?"
+          action={{ label: "Retry", onPress: catchUp }}
+        />
+      )}
+      {notices.length > 0 && (
+        <Banner
+          icon={CircleAlert}
+          text={notices.join("\n")}
+          onDismiss={() => store.setState({ notices: [] })}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,1 @@
+module.exports = require("@daylark/mobile/babel.config");

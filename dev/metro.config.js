@@ -1,0 +1,1 @@
+module.exports = require("@daylark/mobile/metro.shared")(__dirname);

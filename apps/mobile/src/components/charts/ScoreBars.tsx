@@ -51,6 +51,7 @@ export function ScoreBars(props: Props): ReactElement {
                   height={y(0) - y(points)}
                   rx={Math.min(4, dayWidth / 5)}
                   fill={reached ? amber : edge}
+                  fillOpacity={reached ? 1 : 0.6}
                 />
               ))}
             <Path

@@ -7,8 +7,8 @@ import { useColors } from "../../theme/useColors";
 import { Txt } from "../common/Txt";
 import { useEased } from "./useEased";
 
-const SIZE = 132;
-const STROKE = 11;
+const SIZE = 124;
+const STROKE = 10;
 const CENTRE = SIZE / 2;
 const RADIUS = (SIZE - STROKE) / 2;
 const LENGTH = 2 * Math.PI * RADIUS;

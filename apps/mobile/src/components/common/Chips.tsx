@@ -6,6 +6,12 @@ import { Labelled } from "./Labelled";
 import { Touchable } from "./Touchable";
 import { Txt } from "./Txt";
 
+// Choices line up in even columns: as many as the text size leaves room for.
+const WIDTHS = {
+  radio: "min-w-[30%] grow basis-[4.5rem]",
+  checkbox: "min-w-[22%] grow basis-[4rem]",
+};
+
 type ChipProps = {
   label: string;
   role?: "radio" | "checkbox";
@@ -25,10 +31,10 @@ export function Chip({
       aria-label={label}
       aria-checked={chosen}
       onPress={onPress}
-      className="max-w-[250px] justify-center rounded-3xl py-1"
+      className={`justify-center rounded-3xl py-1 ${role ? WIDTHS[role] : "max-w-[250px]"}`}
     >
       <View
-        className={`rounded-3xl border px-3.5 py-2 ${chosen ? "border-primary bg-primary" : "border-edge bg-card"}`}
+        className={`items-center rounded-3xl border py-2 ${role ? "px-1" : "px-3.5"} ${chosen ? "border-primary bg-primary" : "border-edge bg-card"}`}
       >
         <Txt
           variant="label"

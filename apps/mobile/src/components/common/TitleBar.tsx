@@ -12,7 +12,7 @@ type Props = { title: string; onBack?(): void; children?: ReactNode };
 export function TitleBar({ title, onBack, children }: Props): ReactElement {
   return (
     <View
-      className={`${COLUMN} min-h-15 flex-row flex-wrap items-center justify-between py-2`}
+      className={`${COLUMN} min-h-15 flex-row flex-wrap content-center items-center justify-between py-2`}
     >
       <View
         className={`max-w-full flex-row items-center ${onBack ? "-ml-3" : ""}`}

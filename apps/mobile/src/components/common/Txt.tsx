@@ -4,7 +4,7 @@ import { Text, type TextProps, type TextStyle } from "react-native";
 
 // These sit where there is no room to grow: in the ring, the tab bar and the charts.
 const FIXED = {
-  display: "font-semibold text-[44px] leading-[52px]",
+  display: "font-semibold text-[40px] leading-[48px]",
   tag: "font-medium text-[12px] leading-[16px]",
 };
 

@@ -24,12 +24,17 @@ export function IndexHeadline({
           <Txt variant="display" testID={testID}>
             {indexText(index)}
           </Txt>
+          {index !== null && (
+            <Txt variant="caption" tone="muted" className="-ml-1.5">
+              /100
+            </Txt>
+          )}
           {index !== null && <Txt variant="heading">{indexWord(index)}</Txt>}
         </View>
         <Txt variant="caption" tone="muted">
           {index === null
             ? "No entries in these days"
-            : `Out of 100, from ${countOf(count, "entry")} on ${countOf(days, "day")}`}
+            : `From ${countOf(count, "entry")} on ${countOf(days, "day")}`}
         </Txt>
       </View>
     </View>

@@ -77,13 +77,21 @@ export function OpenFactor({
 }: {
   factor: FactorFigures;
 }): ReactElement {
+  const isEarly = factor.verdict === "early";
   return (
     <View testID="positivity.factor" className="gap-1.5">
-      <Txt variant="label">{factorName(factor)}</Txt>
+      <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+        <Txt variant="label">{factorName(factor)}</Txt>
+        <Txt variant="caption" tone={isEarly ? "accent" : "muted"}>
+          {isEarly ? "Too early to tell" : "No clear link"}
+        </Txt>
+      </View>
       <WithAndWithout factor={factor} />
-      <Txt variant="caption" tone="muted">
-        {whatIsNeeded(factor)}
-      </Txt>
+      {isEarly && (
+        <Txt variant="caption" tone="muted">
+          {whatIsNeeded(factor)}
+        </Txt>
+      )}
     </View>
   );
 }

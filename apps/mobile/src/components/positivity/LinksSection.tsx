@@ -66,6 +66,12 @@ export const LinksSection = memo(function LinksSection(): ReactElement {
               </Fragment>
             ))}
           </Panel>
+          {others.some(({ verdict }) => verdict === "unclear") && (
+            <Txt variant="small" tone="muted">
+              Where there is no clear link, the gap could be luck. It would take
+              a steadier gap, or more days, to be sure.
+            </Txt>
+          )}
         </Group>
       )}
     </>

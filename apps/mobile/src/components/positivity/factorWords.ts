@@ -28,16 +28,10 @@ export function linkSize({ difference }: FactorFigures): string {
   return `Your index is about ${points} ${difference > 0 ? "higher" : "lower"} than on similar days without it.`;
 }
 
-export function whatIsNeeded({
-  verdict,
-  needWith,
-  needWithout,
-}: FactorFigures): string {
-  if (verdict !== "early")
-    return "No clear link. It would take a steadier gap, or more days.";
+export function whatIsNeeded({ needWith, needWithout }: FactorFigures): string {
   const needs = [
     needWith > 0 && `${countOf(needWith, "more day")} with it`,
     needWithout > 0 && `${countOf(needWithout, "more day")} without`,
   ];
-  return `Too early to tell. Needs at least ${needs.filter(Boolean).join(" and ")}.`;
+  return `Needs at least ${needs.filter(Boolean).join(" and ")}.`;
 }

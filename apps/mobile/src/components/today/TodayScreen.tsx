@@ -63,7 +63,7 @@ export function TodayScreen(): ReactElement {
       <View className="gap-2">
         <ReminderBanner />
         <ScoreCard day={day} />
-        {quote && <QuoteTeaser quote={quote} onPress={openInspire} />}
+
         {day !== today && (
           <Button kind="secondary" label="Back to today" onPress={showToday} />
         )}
@@ -97,6 +97,11 @@ export function TodayScreen(): ReactElement {
           />
         ))}
       </Group>
+      {quote && (
+        <Group title="Quote of the day">
+          <QuoteTeaser quote={quote} onPress={openInspire} />
+        </Group>
+      )}
     </Page>
   );
 }

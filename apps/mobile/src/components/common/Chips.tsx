@@ -2,15 +2,10 @@ import type { ReactElement } from "react";
 
 import { View } from "react-native";
 
+import { Cell } from "./Cell";
 import { Labelled } from "./Labelled";
 import { Touchable } from "./Touchable";
 import { Txt } from "./Txt";
-
-// Choices line up in even columns: as many as the text size leaves room for.
-const WIDTHS = {
-  radio: "min-w-[30%] grow basis-[4.5rem]",
-  checkbox: "min-w-[22%] grow basis-[4rem]",
-};
 
 type ChipProps = {
   label: string;
@@ -31,7 +26,7 @@ export function Chip({
       aria-label={label}
       aria-checked={chosen}
       onPress={onPress}
-      className={`justify-center rounded-3xl py-1 ${role ? WIDTHS[role] : "max-w-[250px]"}`}
+      className={`justify-center rounded-3xl py-1 ${role ? "" : "max-w-[250px]"}`}
     >
       <View
         className={`items-center rounded-3xl border py-2 ${role ? "px-1" : "px-3.5"} ${chosen ? "border-primary bg-primary" : "border-edge bg-card"}`}
@@ -74,13 +69,18 @@ export function ChipChoice<T>({
         className="-my-1 flex-row flex-wrap gap-x-2"
       >
         {options.map((option) => (
-          <Chip
+          <Cell
             key={String(option)}
-            label={nameOf(option)}
-            role={multiple ? "checkbox" : "radio"}
-            chosen={chosen.includes(option)}
-            onPress={() => onChoose(option)}
-          />
+            least={multiple ? 64 : 80}
+            className={multiple ? "min-w-[22%]" : "min-w-[30%]"}
+          >
+            <Chip
+              label={nameOf(option)}
+              role={multiple ? "checkbox" : "radio"}
+              chosen={chosen.includes(option)}
+              onPress={() => onChoose(option)}
+            />
+          </Cell>
         ))}
       </View>
     </Labelled>

@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 
-import { View } from "react-native";
-
+import { Cell } from "./Cell";
 import { Txt } from "./Txt";
 
 type Props = {
@@ -14,7 +13,7 @@ type Props = {
 /** One number with its name. Figures wrap two to a row. */
 export function Figure({ label, value, note, testID }: Props): ReactElement {
   return (
-    <View accessible className="min-w-[40%] max-w-full grow basis-[7rem]">
+    <Cell accessible least={112} className="min-w-[40%]">
       <Txt variant="caption" tone="muted">
         {label}
       </Txt>
@@ -26,6 +25,6 @@ export function Figure({ label, value, note, testID }: Props): ReactElement {
           {note}
         </Txt>
       )}
-    </View>
+    </Cell>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 
 import { View } from "react-native";
 
+import { Cell } from "./Cell";
 import { Txt } from "./Txt";
 import { useAnnouncement } from "./useAnnouncement";
 
@@ -11,8 +12,6 @@ export type LabelProps = {
   aside?: string;
   hint?: string;
   error?: string;
-  /** Shares a `FieldRow` with another field while there is room. */
-  half?: boolean;
 };
 
 export function Labelled({
@@ -20,12 +19,12 @@ export function Labelled({
   aside,
   hint,
   error,
-  half,
+
   children,
 }: LabelProps & { children: ReactNode }): ReactElement {
   useAnnouncement(error);
   return (
-    <View className={`max-w-full gap-1.5 ${half ? "grow basis-[9.5rem]" : ""}`}>
+    <View className="gap-1.5">
       <View className="flex-row flex-wrap gap-x-1">
         <Txt variant="label">{label}</Txt>
         {aside && <Txt variant="small" tone="muted">{`(${aside})`}</Txt>}
@@ -45,6 +44,16 @@ export function Labelled({
   );
 }
 
-export function FieldRow({ children }: { children: ReactNode }): ReactElement {
-  return <View className="flex-row flex-wrap gap-x-3 gap-y-4">{children}</View>;
+/** Two fields side by side while there is room. */
+export function FieldRow({
+  children: [first, second],
+}: {
+  children: [ReactNode, ReactNode];
+}): ReactElement {
+  return (
+    <View className="flex-row flex-wrap gap-x-3 gap-y-4">
+      <Cell least={152}>{first}</Cell>
+      <Cell least={152}>{second}</Cell>
+    </View>
+  );
 }

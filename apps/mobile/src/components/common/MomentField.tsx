@@ -12,7 +12,6 @@ export function MomentField({
   aside,
   hint,
   error,
-  half,
   ...picker
 }: Props): ReactElement {
   const { Picker } = useServices().ports;
@@ -23,7 +22,7 @@ export function MomentField({
       ? dayLabel(picker.value, today)
       : timeLabel(picker.value, uses24Hour);
   return (
-    <Labelled label={picker.label} {...{ aside, hint, error, half }}>
+    <Labelled label={picker.label} {...{ aside, hint, error }}>
       <Picker display={display} {...picker} />
     </Labelled>
   );

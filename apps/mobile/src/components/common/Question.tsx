@@ -3,8 +3,11 @@ import type { ReactElement, ReactNode } from "react";
 import { KeyboardAvoidingView, Modal, ScrollView, View } from "react-native";
 
 import { Button } from "./Button";
+import { Cell } from "./Cell";
 import { CARD } from "./Panel";
 import { Txt } from "./Txt";
+
+const SCRIM = { flex: 1, backgroundColor: "#00000099" };
 
 type Props = {
   title: string;
@@ -34,7 +37,7 @@ export function Question({
       aria-label={title}
       onRequestClose={onCancel}
     >
-      <KeyboardAvoidingView behavior="padding" className="flex-1 bg-black/60">
+      <KeyboardAvoidingView behavior="padding" style={SCRIM}>
         <ScrollView
           keyboardShouldPersistTaps="handled"
           contentContainerClassName="grow items-center justify-center px-4 py-14"
@@ -48,19 +51,17 @@ export function Question({
             </Txt>
             {children}
             <View className="mt-2 flex-row flex-wrap gap-2">
-              <Button
-                kind="secondary"
-                label="Cancel"
-                className="grow basis-[6rem]"
-                onPress={onCancel}
-              />
-              <Button
-                kind="danger"
-                label={confirm}
-                disabled={!canConfirm}
-                className="grow basis-[6rem]"
-                onPress={onConfirm}
-              />
+              <Cell least={96}>
+                <Button kind="secondary" label="Cancel" onPress={onCancel} />
+              </Cell>
+              <Cell least={96}>
+                <Button
+                  kind="danger"
+                  label={confirm}
+                  disabled={!canConfirm}
+                  onPress={onConfirm}
+                />
+              </Cell>
             </View>
           </View>
         </ScrollView>

@@ -36,7 +36,7 @@ export function Segments<T>({
           className="max-w-full grow py-1"
         >
           <View
-            className={`grow items-center justify-center rounded-lg px-1.5 ${option === chosen ? "bg-line" : "bg-card"}`}
+            className={`min-h-9 items-center justify-center rounded-lg px-1.5 ${option === chosen ? "bg-line" : "bg-card"}`}
           >
             <Txt variant="label" tone={option === chosen ? "ink" : "muted"}>
               {nameOf(option)}

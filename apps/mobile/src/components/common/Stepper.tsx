@@ -4,6 +4,7 @@ import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { View } from "react-native";
 
+import { useTextLength } from "./Cell";
 import { GlyphButton } from "./GlyphButton";
 import { Txt } from "./Txt";
 
@@ -35,7 +36,8 @@ export function Stepper({
       {/* Wide enough for any label, so the chevrons stay under the thumb. */}
       <View
         aria-live="polite"
-        className="w-[12.5rem] shrink rounded-3xl bg-primary px-3 py-2"
+        style={{ width: useTextLength(200) }}
+        className="shrink rounded-3xl bg-primary px-3 py-2"
       >
         <Txt
           role="heading"

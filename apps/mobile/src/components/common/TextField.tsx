@@ -12,13 +12,12 @@ export function TextField({
   aside,
   hint,
   error,
-  half,
   button,
   ...input
 }: Props): ReactElement {
   const colors = useColors();
   return (
-    <Labelled {...{ label, aside, hint, error, half }}>
+    <Labelled {...{ label, aside, hint, error }}>
       <View className="flex-row gap-2">
         <TextInput
           aria-label={label}

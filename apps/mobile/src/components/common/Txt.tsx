@@ -45,7 +45,7 @@ export function Txt({
 }: Props): ReactElement {
   return (
     <Text
-      className={`max-w-full ${VARIANTS[variant]} ${TONES[tone]} ${className}`}
+      className={`web:max-w-full ${VARIANTS[variant]} ${TONES[tone]} ${className}`}
       style={
         variant === "display" || variant === "figure" ? TABULAR : undefined
       }

@@ -36,7 +36,6 @@ export function EditorFields({
       />
       <FieldRow>
         <MomentField
-          half
           mode="date"
           label="Date"
           value={draft.date}
@@ -47,7 +46,6 @@ export function EditorFields({
           onChange={(date) => edit({ date })}
         />
         <MomentField
-          half
           mode="time"
           label="Start time"
           value={draft.startTime}

@@ -8,6 +8,7 @@ import type {
 import { View } from "react-native";
 
 import { IndexFace } from "../charts/MoodFace";
+import { Cell } from "../common/Cell";
 import { CARD } from "../common/Panel";
 import { Txt } from "../common/Txt";
 import { useCurrentDay } from "../shell/services";
@@ -22,10 +23,11 @@ function Extreme({
   testID: string;
 }): ReactElement {
   return (
-    <View
+    <Cell
       accessible
+      least={128}
       testID={testID}
-      className={`${CARD} max-w-full grow basis-[8rem] gap-0.5 p-3`}
+      className={`${CARD} gap-0.5 p-3`}
     >
       <View className="flex-row items-center justify-between">
         <Txt variant="overline" tone="muted" className="shrink">
@@ -37,7 +39,7 @@ function Extreme({
       <Txt variant="caption" tone="muted">
         {day.causes.join(", ") || "No cause noted"}
       </Txt>
-    </View>
+    </Cell>
   );
 }
 
@@ -48,15 +50,13 @@ export function Extremes({ best, worst, days }: MoodExtremes): ReactElement {
       {worst ? (
         <Extreme title="Worst day" day={worst} testID="mood.worst" />
       ) : (
-        <View
-          className={`${CARD} max-w-full grow basis-[8rem] justify-center p-3`}
-        >
+        <Cell least={128} className={`${CARD} justify-center p-3`}>
           <Txt variant="small" tone="muted">
             {days === 1
               ? "Only one day is logged so far."
               : `All ${days} days felt the same.`}
           </Txt>
-        </View>
+        </Cell>
       )}
     </View>
   );

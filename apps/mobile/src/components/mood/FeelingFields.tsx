@@ -10,6 +10,7 @@ import {
 import { View } from "react-native";
 
 import { MoodFace } from "../charts/MoodFace";
+import { Cell } from "../common/Cell";
 import { ChipChoice } from "../common/Chips";
 import { FieldRow } from "../common/Labelled";
 import { MomentField } from "../common/MomentField";
@@ -48,22 +49,23 @@ export function FeelingFields({
         className="-mx-1 flex-row flex-wrap"
       >
         {MOOD_VALUES.map((value) => (
-          <Touchable
-            key={value}
-            role="radio"
-            aria-label={MOOD_NAMES[value]}
-            aria-checked={value === draft.value}
-            onPress={() => edit({ value })}
-            className={`grow basis-[2.9rem] items-center gap-1 rounded-xl border-2 py-1.5 ${value === draft.value ? "border-accent bg-glow" : "border-card bg-card"}`}
-          >
-            <MoodFace value={value} size={40} />
-            <Txt
-              variant="caption"
-              tone={value === draft.value ? "ink" : "muted"}
+          <Cell key={value} least={46}>
+            <Touchable
+              role="radio"
+              aria-label={MOOD_NAMES[value]}
+              aria-checked={value === draft.value}
+              onPress={() => edit({ value })}
+              className={`items-center gap-1 rounded-xl border-2 py-1.5 ${value === draft.value ? "border-accent bg-glow" : "border-card bg-card"}`}
             >
-              {MOOD_NAMES[value]}
-            </Txt>
-          </Touchable>
+              <MoodFace value={value} size={40} />
+              <Txt
+                variant="caption"
+                tone={value === draft.value ? "ink" : "muted"}
+              >
+                {MOOD_NAMES[value]}
+              </Txt>
+            </Touchable>
+          </Cell>
         ))}
       </View>
       <ChipChoice
@@ -84,7 +86,6 @@ export function FeelingFields({
       {showsWhen && (
         <FieldRow>
           <MomentField
-            half
             mode="date"
             label="Date"
             max={today}
@@ -93,7 +94,6 @@ export function FeelingFields({
             onChange={(date) => edit({ date })}
           />
           <MomentField
-            half
             mode="time"
             label="Time"
             value={draft.time}

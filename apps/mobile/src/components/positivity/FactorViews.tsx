@@ -1,6 +1,9 @@
 import type { ReactElement } from "react";
 
-import type { FactorFigures } from "@daylark/domain/mood/moodFactors";
+import {
+  type FactorFigures,
+  isClearLink,
+} from "@daylark/domain/mood/moodFactors";
 import { countOf } from "@daylark/domain/text/countOf";
 import Plus from "lucide-react-native/icons/plus";
 import TrendingDown from "lucide-react-native/icons/trending-down";
@@ -9,6 +12,7 @@ import { View } from "react-native";
 
 import { useNavigator } from "../../navigation/routes";
 import { Button } from "../common/Button";
+import { Cell } from "../common/Cell";
 import { Txt } from "../common/Txt";
 import { Finding } from "./Finding";
 import {
@@ -21,6 +25,7 @@ import {
 import { IndexBar } from "./IndexBar";
 
 function WithAndWithout({ factor }: { factor: FactorFigures }): ReactElement {
+  const isClear = isClearLink(factor);
   const sides = [
     {
       name: "With",
@@ -36,12 +41,9 @@ function WithAndWithout({ factor }: { factor: FactorFigures }): ReactElement {
   return (
     <View className="flex-row flex-wrap gap-x-4 gap-y-2">
       {sides.map((side) => (
-        <View
-          key={side.name}
-          className={`max-w-full grow ${factor.verdict === "clear" ? "basis-full" : "basis-[9rem]"}`}
-        >
-          <IndexBar {...side} isThin={factor.verdict !== "clear"} />
-        </View>
+        <Cell key={side.name} least={isClear ? 240 : 144}>
+          <IndexBar {...side} isThin={!isClear} />
+        </Cell>
       ))}
     </View>
   );

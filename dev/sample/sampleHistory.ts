@@ -44,6 +44,20 @@ export type SampleOptions = {
   busy?: boolean;
 };
 
+/** Drops the picks that no longer matter, so that ten years stay quick to make. */
+function withPicks(records: Records, date: Day): Records {
+  if (date in records.dailyContent) return records;
+  const recent = within(
+    records.dailyContent,
+    onwardFrom(earliestRelevantPick(date)),
+  );
+  return fillPicks(
+    { ...records, dailyContent: fileByDay(recent) },
+    date,
+    catalogue,
+  );
+}
+
 /** Lives through each day by the app's own rules, so caps, goals and streaks are all real. */
 export function sampleHistory({
   days,
@@ -129,10 +143,7 @@ export function sampleHistory({
 
   function liveContent(records: Records, date: Day): Records {
     const context = at(date, "00:00");
-    const next = markContentOpened(
-      fillPicks(records, date, catalogue),
-      context,
-    );
+    const next = markContentOpened(withPicks(records, date), context);
     const { quote } = contentOn(next.dailyContent, date, catalogue);
     return quote && happens(0.08) ? addFavorite(next, quote.id, context) : next;
   }
@@ -150,10 +161,7 @@ export function sampleHistory({
   };
   for (const date of daysIn(lastDays(days, now.day))) {
     if (!busy && date < now.day && happens(0.08)) continue;
-    const { settings, favorites, goalLog } = records;
-    const dailyContent = fileByDay(
-      within(records.dailyContent, onwardFrom(earliestRelevantPick(date))),
-    );
+    const { settings, favorites, goalLog, dailyContent } = records;
     records = liveMoods(
       liveActivities(
         liveContent(

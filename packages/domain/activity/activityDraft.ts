@@ -1,6 +1,7 @@
 import type { Day } from "../day/day";
 import { type Moment, minuteOfDay, timeAtMinute } from "../day/moment";
 import { type CheckedForm, checkForm } from "../text/checkForm";
+import { onOneLine } from "../text/userText";
 import { typedNumber } from "../text/wholeNumber";
 import {
   type ActivityPlan,
@@ -64,6 +65,7 @@ export function checkDraft(
 ): CheckedForm<ActivityPlan> {
   const checked = checkForm(activityPlanSchema, {
     ...draft,
+    title: onOneLine(draft.title),
     durationMin: typedNumber(draft.durationMin),
   });
   const date = checked.errors.date ?? dateProblem(draft.date, existing, today);

@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { daySchema, instantSchema, timeSchema } from "../day/day";
-import { idSchema, userText } from "../text/userText";
+import { idSchema, userText, visiblePart } from "../text/userText";
 import { wholeNumber } from "../text/wholeNumber";
 
 export const CATEGORIES = [
@@ -18,11 +18,9 @@ export const REMINDER_OFFSETS = [null, 0, 5, 15, 30, 60] as const;
 export type ReminderOffset = (typeof REMINDER_OFFSETS)[number];
 export const reminderOffsetSchema = z.literal(REMINDER_OFFSETS);
 
-const VISIBLE_CHARACTER = /[^\s\u200b-\u200f\u2060]/;
-
 /** What the user decides about an activity. */
 export const activityPlanSchema = z.object({
-  title: userText("title", 80).regex(VISIBLE_CHARACTER, "Enter a title."),
+  title: userText("title", 80).refine(visiblePart, "Enter a title."),
   note: userText("note", 500),
   date: daySchema,
   startTime: timeSchema,

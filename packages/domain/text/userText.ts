@@ -5,6 +5,10 @@ import { z } from "zod";
 // of stacked accents could outgrow a storage key.
 const MAX_UNITS_PER_CHARACTER = 16;
 
+// What pasting, dictation or a deleted emoji can leave in a field.
+const INVISIBLE = /[\p{Default_Ignorable_Code_Point}\u2800\ufffc]/gu;
+const BREAK = /[\t-\r\u0085\u2028\u2029]/;
+
 export const idSchema = z.string().min(1);
 
 /** Trimmed text of at most `max` characters, where an emoji counts as one. */
@@ -19,4 +23,16 @@ export function userText(name: string, max: number): z.ZodString {
           countGraphemes(text) <= max),
       `Keep the ${name} to ${max} characters or fewer.`,
     );
+}
+
+export function visiblePart(text: string): string {
+  return text.replace(INVISIBLE, "").trim();
+}
+
+export function onOneLine(text: string): string {
+  return text
+    .split(BREAK)
+    .map((line) => line.trim())
+    .filter(Boolean)
+    .join(" ");
 }

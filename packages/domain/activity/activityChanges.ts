@@ -34,6 +34,8 @@ export function putActivity(
       createdAt: stamp,
       ...before,
       ...plan,
+      // A tick can land while a move is being saved, and its points are filed under this date.
+      date: before && isDone(before) ? before.date : plan.date,
       updatedAt: stamp,
     },
     context.now.day,

@@ -23,7 +23,9 @@ export function applyWatchTicks(
   };
   for (const { activityId, doneAt } of fresh) {
     const activity = findById(next.activities, activityId);
-    if (activity) next = setCompletion(next, activity, doneAt, context);
+    // The watch may not have heard that the activity was moved to a later day.
+    if (activity && activity.date <= context.now.day)
+      next = setCompletion(next, activity, doneAt, context);
   }
   return next;
 }

@@ -45,6 +45,14 @@ function factorsOn(
   return [...present];
 }
 
+/** A link weighs days and its figures weigh entries, so one busy day can set them at odds. */
+function withoutContradiction(figures: FactorFigures): FactorFigures {
+  const shown = (figures.indexWith ?? 0) - (figures.indexWithout ?? 0);
+  return isClearLink(figures) && shown * figures.difference <= 0
+    ? { ...figures, verdict: "unclear" }
+    : figures;
+}
+
 /** Every factor seen on a logged day: clear links first and largest first, then the most often seen. */
 export function moodFactors(
   { moods, activities }: Pick<Records, "moods" | "activities">,
@@ -69,12 +77,12 @@ export function moodFactors(
     const sum = sumOf(present, (day) => day.sum);
     const count = sumOf(present, (day) => day.count);
     return [
-      {
+      withoutContradiction({
         ...factor,
         ...reading,
         indexWith: positivityIndex(sum, count),
         indexWithout: positivityIndex(allSum - sum, allCount - count),
-      },
+      }),
     ];
   });
   return [

@@ -1,6 +1,7 @@
 import { expect, test } from "vitest";
 
-import { daysIn } from "../day/day";
+import { daysIn, shiftDay } from "../day/day";
+import { fileByDay } from "../records/byDay";
 import { catalogue, contextAt, onboarded } from "../test/fixtures";
 import { markContentOpened } from "./contentChanges";
 import { fillPicks } from "./dailyPicks";
@@ -27,6 +28,30 @@ test("the date decides the pick, wherever the phone is", () => {
   expect(later.dailyContent["2027-05-05"][0].quoteId).not.toBe(
     records.dailyContent["2027-05-04"][0].quoteId,
   );
+});
+
+test("a pick avoids all 60 days on either side, and no more", () => {
+  const scarce = {
+    ...catalogue,
+    quotes: catalogue.quotes.slice(0, 121),
+    tips: catalogue.tips.slice(0, 121),
+  };
+  for (const today of daysIn({ from: "2027-05-01", to: TODAY })) {
+    const around = daysIn({
+      from: shiftDay(today, -61),
+      to: shiftDay(today, 61),
+    })
+      .filter((date) => date !== today)
+      .map((date, i) => ({
+        date,
+        quoteId: `quote-${i % 121}`,
+        tipId: `tip-${i % 121}`,
+      }));
+    const crowded = { ...onboarded(), dailyContent: fileByDay(around) };
+    expect(fillPicks(crowded, today, scarce).dailyContent[today]).toMatchObject(
+      [{ quoteId: "quote-0", tipId: "tip-0" }],
+    );
+  }
 });
 
 test("a quote that has left the catalogue is replaced, and the day stays opened", () => {

@@ -103,7 +103,7 @@ test("the plan is the next seven mornings and the soonest reminders, 60 at most"
         ).toEqual([...reminders.slice(0, 60 - mornings.length), ...mornings]);
       },
     ),
-    { numRuns: 150 },
+    { numRuns: 150, endOnFailure: true },
   );
   expect(crowded).toBeGreaterThan(30);
 });

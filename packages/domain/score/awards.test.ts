@@ -131,6 +131,6 @@ test("scores, goals and goal days match a plain model through clock changes and 
         });
       }
     }),
-    { numRuns: 120 },
+    { numRuns: 120, endOnFailure: true },
   );
 });

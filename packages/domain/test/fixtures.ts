@@ -66,7 +66,7 @@ export function onboarded(settings = {}) {
   };
 }
 
-export function planOf(fields) {
+function planOf(fields) {
   return {
     title: "Run",
     date: "2027-05-03",

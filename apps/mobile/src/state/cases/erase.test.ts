@@ -1,7 +1,5 @@
-import { createPhoneStandIn } from "@daylark/test/phoneStandIn";
 import { expect, test, vi } from "vitest";
 
-import { createAppSession } from "../session";
 import { openApp } from "../test/openApp";
 
 /** Some of everything, part of it in a month that is no longer in memory. */
@@ -15,15 +13,6 @@ async function usedApp() {
   await app.save("New", { inCalendar: true });
   await app.relaunchAt();
   return app;
-}
-
-async function storageOfFreshInstall() {
-  const phone = createPhoneStandIn();
-  const session = createAppSession(phone);
-  await session.launch();
-  await session.idle();
-  session.stop();
-  return phone.storage.values;
 }
 
 test("erasing removes the events first, then all else, and returns to onboarding", async () => {
@@ -54,7 +43,7 @@ test("erasing removes the events first, then all else, and returns to onboarding
   expect(calendar.events()).toEqual([]);
   expect(scheduler.state.getState()).toMatchObject({ pending: [], tray: [] });
   expect(container.state.getState()).toMatchObject({ json: null, queue: [] });
-  expect(storage.values).toEqual(await storageOfFreshInstall());
+  expect(await storage.keys()).toEqual([]);
 });
 
 test("after an erase, everything can be earned again", async () => {
@@ -102,5 +91,5 @@ test("when the stored keys stay, the app says so, and Retry finishes", async () 
   broken.mockRestore();
   await app.act(() => app.session().launch());
   expect(app.state().phase).toBe("ready");
-  expect(app.phone.storage.values).toEqual(await storageOfFreshInstall());
+  expect(await app.phone.storage.keys()).toEqual([]);
 });

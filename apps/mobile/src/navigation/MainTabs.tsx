@@ -1,8 +1,6 @@
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement } from "react";
 
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import { useNavigationState } from "@react-navigation/native";
-import { View } from "react-native";
 
 import { InspireScreen } from "../components/inspire/InspireScreen";
 import { MoodScreen } from "../components/mood/MoodScreen";
@@ -11,34 +9,15 @@ import { PreferencesScreen } from "../components/settings/PreferencesScreen";
 import { TodayScreen } from "../components/today/TodayScreen";
 import { BottomBar } from "./BottomBar";
 import type { TabRoutes } from "./routes";
+import { sceneLayout } from "./Scene";
 
 const Tab = createBottomTabNavigator<TabRoutes>();
-
-/** In a browser the other tabs lie behind the chosen one, where the Tab key would still reach them. */
-function Scene({
-  name,
-  children,
-}: {
-  name: string;
-  children: ReactNode;
-}): ReactElement {
-  const isChosen = useNavigationState(
-    ({ routes, index }) => routes[index]?.name === name,
-  );
-  return (
-    <View className={isChosen ? "flex-1" : "flex-1 web:invisible"}>
-      {children}
-    </View>
-  );
-}
 
 export function MainTabs(): ReactElement {
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
-      screenLayout={({ route, children }) => (
-        <Scene name={route.name}>{children}</Scene>
-      )}
+      screenLayout={sceneLayout}
       tabBar={(props) => <BottomBar {...props} />}
     >
       <Tab.Screen name="Today" component={TodayScreen} />

@@ -16,6 +16,7 @@ import { useServices, useSessionState } from "../components/shell/services";
 import { useColors } from "../theme/useColors";
 import { MainTabs } from "./MainTabs";
 import type { StackRoutes } from "./routes";
+import { sceneLayout } from "./Scene";
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
@@ -50,7 +51,10 @@ export function RootStack(): ReactElement {
       documentTitle={{ enabled: false }}
       onReady={() => setReady(true)}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenLayout={sceneLayout}
+        screenOptions={{ headerShown: false }}
+      >
         {onboarded ? (
           <>
             <Stack.Screen name="Tabs" component={MainTabs} />

@@ -81,14 +81,15 @@ export function EditorFields({
         onChoose={(category) => edit({ category })}
       />
       <View className="gap-1">
+        {/* Above the switch, which may be the last thing in view. */}
+        {calendar.refusal && (
+          <Banner icon={CalendarOff} text={calendar.refusal} />
+        )}
         <SwitchRow
           label="Add to calendar"
           value={calendar.isOn}
           onChange={calendar.turn}
         />
-        {calendar.refusal && (
-          <Banner icon={CalendarOff} text={calendar.refusal} />
-        )}
       </View>
       <TextField
         multiline

@@ -15,8 +15,8 @@ export function TrendSection({ trend, range }: PositivityReport): ReactElement {
         <Panel>
           <TrendChart trend={trend} range={range} />
           <Txt variant="caption" tone="muted">
-            Each day shows the index of the 7 days up to it. Days you did not
-            log stay blank.
+            Each day shows the index of the 7 days up to it. A gap in the line
+            is a time you did not log.
           </Txt>
         </Panel>
       </Group>

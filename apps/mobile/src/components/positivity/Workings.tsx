@@ -40,7 +40,9 @@ function Sum({
           className="flex-row flex-wrap justify-between gap-x-2"
         >
           <Txt variant="small">{`${faces[value]} ${name} × ${worth}`}</Txt>
-          <Txt variant="small">{faces[value] * worth}</Txt>
+          <Txt variant="small" className="ml-auto">
+            {faces[value] * worth}
+          </Txt>
         </View>
       ))}
       <Hairline />

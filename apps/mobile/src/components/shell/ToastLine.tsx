@@ -7,7 +7,7 @@ import { Txt } from "../common/Txt";
 import { useAnnouncement } from "../common/useAnnouncement";
 import { useServices, useSessionState } from "./services";
 
-const SHOWN_MS = 3500;
+const SHOWN_MS = 3000;
 const ABOVE_TAB_BAR = 84;
 
 export function ToastLine(): ReactElement {

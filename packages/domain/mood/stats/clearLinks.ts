@@ -2,7 +2,12 @@ import { type Day, dayNumber, weekdayOf } from "../../day/day";
 import { type Column, countSwitches, subtractShare } from "./column";
 import { chanceOf, soberSize } from "./evidence";
 import { fitDriftingSwings } from "./fitSwings";
-import { findLeaders, type LinkSearch, linksBeside } from "./linkSearch";
+import {
+  findLeaders,
+  type LinkSearch,
+  linksBeside,
+  shortlist,
+} from "./linkSearch";
 import { createProjection } from "./projection";
 import { fitEffect } from "./regression";
 import { describeWeek, routineOf } from "./routine";
@@ -18,7 +23,7 @@ const WEEKEND_MOOD_BAR = 0.01;
  * real link can hardly show, or late on, when it shows anyway.
  */
 function falseLinkBudget(loggedDays: number): number {
-  return 0.014 * Math.min((loggedDays / 22) ** 3, 1, 72 / loggedDays);
+  return 0.012 * Math.min((loggedDays / 22) ** 3, 1, 60 / loggedDays);
 }
 
 /** The size in mood steps of each factor that clearly goes with mood. */
@@ -57,7 +62,7 @@ export function sizeClearLinks(
   const links = linksBeside(
     {
       ...searchWithSwingsOf(unexplained),
-      candidates: linksBeside(search, leaders),
+      candidates: shortlist(search, leaders),
     },
     leaders,
   );

@@ -66,6 +66,17 @@ function areTwins(search: LinkSearch, leader: Link, other: Candidate): boolean {
   );
 }
 
+function apartFromRivals(
+  search: LinkSearch,
+  leaders: Link[],
+  candidate: Candidate,
+): LinkSearch {
+  return apartFrom(
+    search,
+    leaders.filter((leader) => !areTwins(search, leader, candidate)),
+  );
+}
+
 /** The strongest links, each found with the ones before it taken out. */
 export function findLeaders(search: LinkSearch, room = MAX_LEADERS): Link[] {
   if (room === 0) return [];
@@ -80,13 +91,18 @@ export function findLeaders(search: LinkSearch, room = MAX_LEADERS): Link[] {
   return [];
 }
 
+/** The candidates still worth a second look once the leaders are known. */
+export function shortlist(search: LinkSearch, leaders: Link[]): Candidate[] {
+  return search.candidates.filter((candidate) => {
+    const rest = apartFromRivals(search, leaders, candidate);
+    return chanceOf(measure(rest, candidate).effect) <= search.bar;
+  });
+}
+
 /** The links that are clear with every leader but their own twins taken out. */
 export function linksBeside(search: LinkSearch, leaders: Link[]): Link[] {
   return search.candidates.flatMap((candidate) => {
-    const rivals = leaders.filter(
-      (leader) => !areTwins(search, leader, candidate),
-    );
-    const rest = apartFrom(search, rivals);
+    const rest = apartFromRivals(search, leaders, candidate);
     return confirm(rest, measure(rest, candidate)) ?? [];
   });
 }

@@ -53,7 +53,7 @@ function withoutContradiction(figures: FactorFigures): FactorFigures {
     : figures;
 }
 
-/** Every factor seen on a logged day: clear links first and largest first, then the most often seen. */
+/** Every factor seen on a logged day: clear links first and largest first, then those with most days to compare. */
 export function moodFactors(
   { moods, activities }: Pick<Records, "moods" | "activities">,
   range: DayRange,
@@ -92,7 +92,7 @@ export function moodFactors(
     ),
     ...sortedBy(
       figures.filter((factor) => !isClearLink(factor)),
-      ({ daysWith }) => -daysWith,
+      ({ daysWith, daysWithout }) => -Math.min(daysWith, daysWithout),
     ),
   ];
 }

@@ -15,7 +15,12 @@ export function Touchable({
     <Pressable
       role={role}
       className={`min-h-11 min-w-11 active:opacity-60 ${rest.disabled ? "opacity-40" : ""} ${className}`}
-      onPress={() => onPress()}
+      onPress={({ nativeEvent }) => {
+        // A browser closes an editor at once, so a double click on Save would end on the tab beneath.
+        const isRepeat =
+          "detail" in nativeEvent && Number(nativeEvent.detail) > 1;
+        if (role !== "tab" || !isRepeat) onPress();
+      }}
       onKeyDown={(event) => {
         // A browser's space bar presses only buttons by itself.
         if (event.key !== " " || role === "button" || rest.disabled) return;

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 
 import { dayLabel } from "@daylark/domain/day/dayLabels";
 import { type Moment, momentOf } from "@daylark/domain/day/moment";
@@ -26,8 +26,8 @@ export function useMoodLogger(): LoggerModel {
   } = useServices();
   const confirm = useConfirmation();
   const now = useSessionState((state) => state.now);
-  // The entry has its id before it is saved, so a double tap saves it once.
-  const [id, setId] = useState(device.newId);
+  // What was last sent to be saved, so that a double tap saves it once.
+  const submitted = useRef<Partial<FeelingDraft>>(null);
   const [changes, setChanges] = useState<Partial<FeelingDraft>>({});
   const [showsWhen, setShowsWhen] = useState(false);
 
@@ -47,10 +47,15 @@ export function useMoodLogger(): LoggerModel {
     async save() {
       const moment = momentOf(clock.now());
       const feeling = checkFeeling(draftAt(moment), undefined, moment).value;
-      const outcome = feeling && (await session.actions.saveMood(id, feeling));
-      if (!outcome) return;
+      if (!feeling || submitted.current === changes) return;
+      submitted.current = changes;
+      const outcome = await session.actions.saveMood(device.newId(), feeling);
+      if (!outcome) {
+        submitted.current = null;
+        return;
+      }
       Keyboard.dismiss();
-      setId(device.newId());
+
       setChanges({});
       setShowsWhen(false);
       confirm(

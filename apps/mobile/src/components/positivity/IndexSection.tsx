@@ -13,6 +13,11 @@ import { Hairline, Panel } from "../common/Panel";
 import { IndexHeadline } from "../mood/IndexHeadline";
 import { Workings } from "./Workings";
 
+function shareText(percent: number): string {
+  if (percent > 0 && percent < 1) return "<1%";
+  return percent > 99 && percent < 100 ? ">99%" : `${Math.round(percent)}%`;
+}
+
 export function IndexSection({
   summary,
   range,
@@ -32,9 +37,7 @@ export function IndexSection({
                 mark={<MoodFace value={value} size={28} />}
                 name={MOOD_NAMES[value]}
                 detail={countOf(faces[value], "entry")}
-                value={
-                  percent > 0 && percent < 1 ? "<1%" : `${Math.round(percent)}%`
-                }
+                value={shareText(percent)}
                 percent={percent}
                 color={MOOD_COLORS[value]}
               />

@@ -1,7 +1,6 @@
 import { settleActivities } from "@daylark/domain/activity/activityStatus";
 import type { Favorite } from "@daylark/domain/content/contentSchema";
 import { ALL_TIME, type Day } from "@daylark/domain/day/day";
-import { monthOf } from "@daylark/domain/day/month";
 import { fileByDay, within } from "@daylark/domain/records/byDay";
 import {
   type DatedName,
@@ -14,7 +13,11 @@ import {
   type Preferences,
 } from "@daylark/domain/settings/settingsSchema";
 import { DATED } from "@daylark/mobile/src/db/collections";
-import { type Need, openRecordStore } from "@daylark/mobile/src/db/recordStore";
+import {
+  type Need,
+  openRecordStore,
+  type RecordStore,
+} from "@daylark/mobile/src/db/recordStore";
 import { removeAllKeys } from "@daylark/mobile/src/db/removeAllKeys";
 import type { StoragePort } from "@daylark/platform";
 
@@ -24,10 +27,17 @@ export type RecordLists = { [Name in DatedName]: DatedRecord[Name][] } & {
   favorites: readonly Favorite[];
 };
 
-export async function dumpRecords(storage: StoragePort): Promise<RecordLists> {
+export const EVERYTHING = DATED.map((name): Need => [name, ALL_TIME]);
+
+/** Reads all history, and writes nothing. */
+export async function openWhole(storage: StoragePort): Promise<RecordStore> {
   const db = await openRecordStore(storage);
-  await db.load(DATED.map((name): Need => [name, ALL_TIME]));
-  const records = db.records();
+  await db.load(EVERYTHING);
+  return db;
+}
+
+export async function dumpRecords(storage: StoragePort): Promise<RecordLists> {
+  const records = (await openWhole(storage)).records();
   const lists = Object.fromEntries(
     DATED.map((name) => [name, within<unknown>(records[name], ALL_TIME)]),
   );
@@ -62,15 +72,11 @@ export async function replaceRecords(
       today,
     )[name];
     const days = Object.entries(all);
-    // A month at a time, so that the journal never doubles the space that is needed.
-    for (const month of new Set(days.map(([day]) => monthOf(day)))) {
-      const ofMonth = Object.fromEntries(
-        days.filter(([day]) => day.startsWith(month)),
-      );
-      db.stage({
-        ...db.records(),
-        [name]: { ...db.records()[name], ...ofMonth },
-      });
+    // In a few steps, so that the journal never doubles the space that is needed.
+    const step = Math.ceil(days.length / 6);
+    for (let stored = 0; stored < days.length; stored += step) {
+      const soFar = Object.fromEntries(days.slice(0, stored + step));
+      db.stage({ ...db.records(), [name]: soFar });
       await db.flush(today);
     }
   }

@@ -42,9 +42,17 @@ export function blankDraft(
 }
 
 export function draftOf(activity: DayActivity): ActivityDraft {
+  const { title, note, date, startTime, reminderOffsetMin, category } =
+    activity;
+  const durationMin = String(activity.durationMin);
   return {
-    ...activityPlanSchema.parse(activity),
-    durationMin: String(activity.durationMin),
+    title,
+    note,
+    date,
+    startTime,
+    durationMin,
+    reminderOffsetMin,
+    category,
   };
 }
 

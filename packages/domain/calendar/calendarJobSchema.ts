@@ -9,6 +9,8 @@ export const calendarJobSchema = z.object({
   eventId: z.string().nullable(),
   /** Whether the activity should have an event. */
   wanted: z.boolean(),
+  /** The event was switched off and on again, so it may be gone, and a new one takes its place. */
+  afresh: z.boolean().optional(),
   /** The dates on which an interrupted attempt may have left an event. */
   dates: z.array(daySchema),
   /** Whether the user was told that it failed. */

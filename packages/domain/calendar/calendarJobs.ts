@@ -50,11 +50,9 @@ export function queueCalendarJob(
 ): Records {
   const waiting = jobFor(records, activity.id);
   if (!wanted && !waiting && activity.calendarEventId === null) return records;
-  return withJob(
-    records,
-    activity.id,
-    calendarJobOf(activity, wanted, waiting?.dates),
-  );
+  const job = calendarJobOf(activity, wanted, waiting?.dates);
+  const afresh = waiting?.afresh || (wanted && waiting?.wanted === false);
+  return withJob(records, activity.id, afresh ? { ...job, afresh } : job);
 }
 
 /** Notes the event that `job` left. A newer job for the same activity stays, and learns of it. */
@@ -91,11 +89,12 @@ export function followTimeZone(
   today: Day,
 ): Records {
   if (records.deviceMarks.timeZone === timeZone) return records;
+  const deviceMarks = { ...records.deviceMarks, timeZone };
+  if (records.deviceMarks.timeZone === null) return { ...records, deviceMarks };
   const marked: Records = {
     ...records,
-    deviceMarks: { ...records.deviceMarks, timeZone },
+    deviceMarks: { ...deviceMarks, travelledOn: today },
   };
-  if (records.deviceMarks.timeZone === null) return marked;
   return within(records.activities, onwardFrom(today))
     .filter((activity) => isInCalendar(records, activity))
     .reduce((next, activity) => queueCalendarJob(next, activity, true), marked);

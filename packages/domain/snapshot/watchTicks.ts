@@ -1,7 +1,18 @@
 import { setCompletion } from "../activity/activityChanges";
+import { type Day, daysAround } from "../day/day";
 import { findById } from "../records/byDay";
 import type { ChangeContext, Records } from "../records/records";
 import type { WatchTick } from "./snapshotSchema";
+
+/** A tick from before a flight west can belong to a day that has not begun here. */
+function latestDayOf(
+  doneAt: string,
+  { deviceMarks: { travelledOn = "" } }: Records,
+  { now }: ChangeContext,
+): Day {
+  const { from, to } = daysAround(doneAt);
+  return from <= travelledOn && to > now.day ? to : now.day;
+}
 
 /** Applies each tick of the whole queue once, however often the queue is read. */
 export function applyWatchTicks(
@@ -24,7 +35,7 @@ export function applyWatchTicks(
   for (const { activityId, doneAt } of fresh) {
     const activity = findById(next.activities, activityId);
     // The watch may not have heard that the activity was moved to a later day.
-    if (activity && activity.date <= context.now.day)
+    if (activity && activity.date <= latestDayOf(doneAt, records, context))
       next = setCompletion(next, activity, doneAt, context);
   }
   return next;

@@ -19,22 +19,26 @@ import {
   scoreEventSchema,
 } from "@daylark/domain/score/scoreSchema";
 import { preferencesSchema } from "@daylark/domain/settings/settingsSchema";
-import type { z } from "zod";
+import { z } from "zod";
 
 export type CollectionName = keyof Records;
 
+// Stored text is not held to the forms' rules. Counting characters is slow, and a
+// release that counts them differently must not take a saved record for damaged.
+const text = z.string();
+
 const DATED_SCHEMAS: Record<DatedName, z.ZodType> = {
-  activities: dayActivitySchema,
-  moods: moodEntrySchema,
-  scoreEvents: scoreEventSchema,
-  achievements: achievementSchema,
-  dailyContent: dailyContentSchema,
+  activities: z.compile(dayActivitySchema.extend({ title: text, note: text })),
+  moods: z.compile(moodEntrySchema.extend({ note: text })),
+  scoreEvents: z.compile(scoreEventSchema),
+  achievements: z.compile(achievementSchema),
+  dailyContent: z.compile(dailyContentSchema),
 };
 
 export const SCHEMAS: Record<CollectionName, z.ZodType> = {
   ...DATED_SCHEMAS,
   settings: preferencesSchema,
-  favorites: favoriteSchema,
+  favorites: z.compile(favoriteSchema),
   goalLog: goalLogSchema,
   calendarJobs: calendarJobSchema,
   deviceMarks: deviceMarksSchema,

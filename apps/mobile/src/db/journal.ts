@@ -12,7 +12,7 @@ import {
   withRows,
 } from "./collections";
 
-/** Holds a change to several keys until they are all written. A launch that finds it finishes the change. */
+/** Holds a change to several keys until they are all written. A launch that finds lines in it finishes the change. */
 export const JOURNAL_KEY = "journal";
 
 /** The changed collections and, for dated ones, their changed days. */
@@ -25,7 +25,6 @@ export const journalLineSchema = z.discriminatedUnion("op", [
   z
     .object({ op: z.literal("add"), name, row: z.unknown() })
     .refine((line) => SCHEMAS[line.name].safeParse(line.row).success),
-  z.object({ op: z.literal("erase") }),
 ]);
 export type JournalLine = z.infer<typeof journalLineSchema>;
 

@@ -17,7 +17,8 @@ import {
   replayJournal,
 } from "./journal";
 import { collectionOf, readLayout } from "./layout";
-import { openLists } from "./lists";
+import { openLists, type ReadList } from "./lists";
+import { ERASE_KEY } from "./removeAllKeys";
 import { createWriter, type Writer } from "./writer";
 
 /** Days of one collection that a rule or a screen needs in memory. */
@@ -41,17 +42,22 @@ export async function openRecordStore(
   onDamage?: () => void,
 ): Promise<RecordStore> {
   const lists = await openLists(storage);
-  const layout = readLayout(lists.keys);
-  const writer = createWriter(lists, layout, () => records);
-  const unread = new Set(lists.keys);
+  const layout = readLayout(lists.keysAtLaunch);
+  const writer = createWriter(storage, lists, layout, () => records);
+  const unread = new Set(lists.keysAtLaunch);
   let records = NO_RECORDS;
+
+  function mend(key: string, list: ReadList<unknown>): void {
+    if (list.needsWriting) writer.rewrite([key]);
+    if (list.isDamaged) onDamage?.();
+  }
 
   /** Takes in all of the keys or, when a read fails, none. */
   async function readKeys(keys: readonly string[]): Promise<void> {
     const read = await Promise.all(
       [...new Set(keys)].map(async (key) => {
         const name = collectionOf(key);
-        return { name, rows: await lists.read(key, SCHEMAS[name]) };
+        return { key, name, ...(await lists.read(key, SCHEMAS[name])) };
       }),
     );
     for (const name of new Set(keys.map(collectionOf))) {
@@ -61,10 +67,10 @@ export async function openRecordStore(
         read.flatMap((list) => (list.name === name ? list.rows : [])),
       );
     }
-    for (const key of keys) unread.delete(key);
-    const damaged = keys.filter(lists.isDamaged);
-    writer.rewrite(damaged);
-    if (damaged.length > 0) onDamage?.();
+    for (const list of read) {
+      unread.delete(list.key);
+      mend(list.key, list);
+    }
   }
 
   function missingKeys(needs: readonly Need[]): string[] {
@@ -95,7 +101,8 @@ export async function openRecordStore(
     lists.read(JOURNAL_KEY, journalLineSchema),
     readKeys(COLLECTIONS),
   ]);
-  if (lists.isDamaged(JOURNAL_KEY)) onDamage?.();
+  mend(JOURNAL_KEY, journal);
+  if (journal.rows.length > 0) writer.rewrite([JOURNAL_KEY]);
 
   for (const name of DATED) {
     // A kill can leave a finished month both in its archive and in the collection's key.
@@ -103,7 +110,7 @@ export async function openRecordStore(
       .map((day) => layout.keyOf(name, day))
       .filter((key) => key !== name);
     if (twice.length > 0) writer.rewrite([...twice, name]);
-    const journalled = journal.flatMap((line) =>
+    const journalled = journal.rows.flatMap((line) =>
       line.op === "clear" && line.name === name ? line.days : [],
     );
     const keys = new Set([
@@ -113,7 +120,7 @@ export async function openRecordStore(
     await readKeys([...keys].filter((key) => unread.has(key)));
   }
   // Part of a journal would clear days without refilling them.
-  if (!lists.isDamaged(JOURNAL_KEY)) stage(replayJournal(records, journal));
+  if (!journal.isDamaged) stage(replayJournal(records, journal.rows));
 
   if (records.goalLog === NO_RECORDS.goalLog) {
     await load([["achievements", ALL_TIME]]);
@@ -140,6 +147,6 @@ export async function openRecordStore(
       ]);
       return [...new Set(months)].sort();
     },
-    wasErasing: journal.some(({ op }) => op === "erase"),
+    wasErasing: lists.keysAtLaunch.has(ERASE_KEY),
   };
 }

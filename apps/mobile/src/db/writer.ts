@@ -1,23 +1,26 @@
 import type { Day } from "@daylark/domain/day/day";
 import { monthOf } from "@daylark/domain/day/month";
 import type { Records } from "@daylark/domain/records/records";
+import type { StoragePort } from "@daylark/platform";
 import pLimit from "p-limit";
 
 import { isDated } from "./collections";
 import { type Changes, JOURNAL_KEY, journalOf, mergeChanges } from "./journal";
 import type { Layout } from "./layout";
 import type { Lists } from "./lists";
+import { ERASE_KEY } from "./removeAllKeys";
 
 export type Writer = {
   note(changes: Changes): void;
   rewrite(keys: readonly string[]): void;
   /** Writes all that is unsaved, as one step. After a rejection, the next call writes it again. */
   flush(today: Day): Promise<void>;
-  /** Stores the decision to erase. From then on nothing more is written. */
+  /** Stores the decision to erase. After a rejection it may be stored all the same, until a flush succeeds. */
   beginErase(): Promise<void>;
 };
 
 export function createWriter(
+  storage: StoragePort,
   lists: Lists,
   layout: Layout,
   current: () => Records,
@@ -25,7 +28,7 @@ export function createWriter(
   const inTurn = pLimit(1);
   const staleKeys = new Set<string>();
   let unsaved: Changes = new Map();
-  let erasing = false;
+  let eraseFailed = false;
 
   function rewrite(keys: readonly string[]): void {
     for (const key of keys) staleKeys.add(key);
@@ -42,14 +45,20 @@ export function createWriter(
       );
     }
     // In reverse order an archive comes before its collection's key, so a moving month is never in neither.
-    const keys = [...staleKeys].sort().reverse();
-    const journalled = keys.length > 1 || lists.keys.has(JOURNAL_KEY);
+    const keys = [...staleKeys]
+      .filter((key) => key !== JOURNAL_KEY)
+      .sort()
+      .reverse();
+    if (keys.length > 1) staleKeys.add(JOURNAL_KEY);
+    // A journal that may still hold lines would undo a later write to a single key.
+    const journalled = staleKeys.has(JOURNAL_KEY);
 
     if (journalled) await lists.write(JOURNAL_KEY, journalOf(records, changes));
     for (const key of keys)
       await lists.write(key, layout.rowsUnder(key, records));
-    if (journalled) await lists.remove(JOURNAL_KEY);
-    for (const key of keys) staleKeys.delete(key);
+    // Emptied rather than removed: iOS rewrites its list of all keys when one comes or goes.
+    if (journalled) await lists.write(JOURNAL_KEY, []);
+    for (const key of [...keys, JOURNAL_KEY]) staleKeys.delete(key);
   }
 
   return {
@@ -57,7 +66,8 @@ export function createWriter(
     rewrite,
     flush: (today) =>
       inTurn(async () => {
-        if (erasing) return;
+        if (eraseFailed) await storage.remove([ERASE_KEY]);
+        eraseFailed = false;
         const changes = unsaved;
         unsaved = new Map();
         try {
@@ -69,11 +79,9 @@ export function createWriter(
       }),
     beginErase: () =>
       inTurn(async () => {
-        await lists.write(JOURNAL_KEY, [
-          { op: "erase" },
-          ...journalOf(current(), unsaved),
-        ]);
-        erasing = true;
+        eraseFailed = true;
+        await lists.write(ERASE_KEY, []);
+        eraseFailed = false;
       }),
   };
 }

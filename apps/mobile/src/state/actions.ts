@@ -113,7 +113,8 @@ export function createUserActions(
       ),
     deleteMood: (entry) =>
       act(
-        (records) => dropMood(records, entry),
+        (records) =>
+          dropMood(records, findById(records.moods, entry.id) ?? entry),
         dayOf("moods", entry.date),
         pointsEarnedAt(entry.recordedAt),
       ),

@@ -1,4 +1,5 @@
 import { catalogue } from "@daylark/catalogue";
+import { followTimeZone } from "@daylark/domain/calendar/calendarJobs";
 import { earliestRelevantPick } from "@daylark/domain/content/dailyPicks";
 import {
   type Day,
@@ -48,6 +49,7 @@ export function createEngine(
   ports: HeadlessPorts,
   store: SessionStore,
   db: RecordStore,
+  timeZone: string,
 ): Engine {
   const inTurn = pLimit(1);
   const aftercare = createAftercare(ports, store, db, change);
@@ -64,11 +66,14 @@ export function createEngine(
     if (aftercare.isClosed()) return;
 
     const before = db.records();
+    const hasLoaded = before !== store.getState().records;
     const turned =
-      isNewDay || before !== store.getState().records
-        ? turnDay(before, now.day, catalogue)
-        : before;
-    const records = rule(turned, { now, newId: ports.device.newId });
+      isNewDay || hasLoaded ? turnDay(before, now.day, catalogue) : before;
+    const ruled = rule(turned, { now, newId: ports.device.newId });
+    // Nothing is stored before onboarding, so an erase leaves no key.
+    const records = ruled.settings.onboarded
+      ? followTimeZone(ruled, timeZone, now.day)
+      : ruled;
     db.stage(records);
     turnedTo = now.day;
     store.setState(({ celebration, shownDay }) => ({
@@ -82,6 +87,8 @@ export function createEngine(
       shownDay: isNewDay ? null : shownDay,
     }));
     if (isNewDay || records !== before) aftercare.catchUp();
+    // What was read may need mending.
+    else if (hasLoaded) aftercare.save();
   }
 
   function change(rule: Rule, needs: readonly Need[] = []): Promise<void> {

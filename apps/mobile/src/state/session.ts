@@ -1,4 +1,3 @@
-import { followTimeZone } from "@daylark/domain/calendar/calendarJobs";
 import type { HeadlessPorts } from "@daylark/platform";
 import { createStore } from "zustand/vanilla";
 
@@ -37,6 +36,10 @@ const UNREAD =
 const ERASE_UNFINISHED = new Error(
   "Your saved activities, moods and settings could not all be erased. Retry to finish erasing.",
 );
+const NOT_ERASED =
+  "Nothing was erased, because the phone's storage could not be written. Please try again.";
+const ERASE_IN_DOUBT =
+  "If Daylark closes before it can save again, the erase may still go ahead.";
 const DAMAGED =
   "Some saved records were damaged and have been set aside. Everything else is here.";
 
@@ -47,6 +50,7 @@ export function createAppSession(ports: HeadlessPorts): AppSession {
   const actions = createUserActions(store, engine);
   let running: Engine | undefined;
   let unfollow: (() => void) | undefined;
+  let erasing: Promise<void> | undefined;
 
   function engine(): Engine {
     if (!running) throw new Error("The data is not open yet.");
@@ -77,10 +81,8 @@ export function createAppSession(ports: HeadlessPorts): AppSession {
 
   async function start(doomed?: RecordStore): Promise<void> {
     try {
-      running = createEngine(ports, store, await openData(doomed));
-      await running.change((records, { now }) =>
-        followTimeZone(records, launchZone, now.day),
-      );
+      running = createEngine(ports, store, await openData(doomed), launchZone);
+      await running.change(unchanged);
       store.setState({ phase: "ready" });
       unfollow = followPhone({
         ports,
@@ -98,11 +100,29 @@ export function createAppSession(ports: HeadlessPorts): AppSession {
     }
   }
 
+  async function erase(): Promise<void> {
+    const { db, idle, save } = engine();
+    try {
+      await db.beginErase();
+    } catch {
+      const isWithdrawn = await save();
+      tell(NOT_ERASED);
+      if (!isWithdrawn) tell(ERASE_IN_DOUBT);
+      return;
+    }
+    store.setState({ phase: "erasing" });
+    stop();
+    await idle();
+    await start(db);
+  }
+
   return {
     store,
     actions,
     stop,
     launch: oneAtATime(async () => {
+      // On Android the screens can mount again at any moment.
+      await erasing;
       if (store.getState().phase === "ready") return;
       store.setState({ phase: "loading" });
       await start();
@@ -112,20 +132,12 @@ export function createAppSession(ports: HeadlessPorts): AppSession {
     load: (needs) => engine().change(unchanged, needs),
     catchUp: () => engine().catchUp(),
     idle: async () => running?.idle(),
-    eraseAll: oneAtATime(async () => {
-      const { db, idle, catchUp } = engine();
-      try {
-        await db.beginErase();
-      } catch {
-        tell(
-          "Nothing was erased, because the phone's storage could not be written. Please try again.",
-        );
-        return catchUp();
-      }
-      store.setState({ phase: "erasing" });
-      stop();
-      await idle();
-      await start(db);
-    }),
+    eraseAll() {
+      // A second erase would clear the first one's notices of what is left.
+      erasing ??= erase().finally(() => {
+        erasing = undefined;
+      });
+      return erasing;
+    },
   };
 }

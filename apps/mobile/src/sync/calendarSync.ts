@@ -33,7 +33,7 @@ async function eventOf(
   calendar: CalendarPort,
   job: CalendarJob,
 ): Promise<string | null> {
-  if (job.eventId) return job.eventId;
+  if (job.eventId && !job.afresh) return job.eventId;
   for (const date of job.dates) {
     const found = await calendar.find(
       job.activityId,
@@ -53,6 +53,8 @@ export async function runCalendarJob(
   calendarId?: string | null,
 ): Promise<string | null> {
   if ((await calendar.permission()) !== "granted") throw NO_ACCESS;
+  if (job.afresh && job.eventId)
+    await calendar.remove(job.eventId, job.activityId);
   const eventId = await eventOf(calendar, job);
   if (!activity) {
     if (eventId) await calendar.remove(eventId, job.activityId);

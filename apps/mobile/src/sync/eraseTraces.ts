@@ -1,5 +1,6 @@
 import { calendarJobOf } from "@daylark/domain/calendar/calendarJobs";
 import { ALL_TIME } from "@daylark/domain/day/day";
+import { monthRange } from "@daylark/domain/day/month";
 import { within } from "@daylark/domain/records/byDay";
 import { countOf } from "@daylark/domain/text/countOf";
 import type { CalendarPort, HeadlessPorts } from "@daylark/platform";
@@ -7,10 +8,20 @@ import type { CalendarPort, HeadlessPorts } from "@daylark/platform";
 import type { RecordStore } from "../db/recordStore";
 import { runCalendarJob } from "./calendarSync";
 
-async function countStuckEvents(
+const MAYBE_LEFT =
+  "Some of Daylark's events could not be looked up, so they may still be in your calendar.";
+
+async function removeEvents(
   calendar: CalendarPort,
   db: RecordStore,
-): Promise<number> {
+  tell: (text: string) => void,
+): Promise<void> {
+  // One by one, so that a month that cannot be read does not hide the others' events.
+  for (const month of db.monthsOf(["activities"]))
+    await db
+      .load([["activities", monthRange(month)]])
+      .catch(() => tell(MAYBE_LEFT));
+
   const { activities, calendarJobs } = db.records();
   const waiting = new Set(calendarJobs.map(({ activityId }) => activityId));
   const placed = within(activities, ALL_TIME).filter(
@@ -23,9 +34,13 @@ async function countStuckEvents(
   ]) {
     await runCalendarJob(calendar, job).catch(() => {
       if (job.eventId) stuck += 1;
+      else tell(MAYBE_LEFT);
     });
   }
-  return stuck;
+  if (stuck > 0)
+    tell(
+      `${countOf(stuck, "calendar event")} could not be erased. Use your calendar app to delete what is left.`,
+    );
 }
 
 /** Removes what Daylark has put outside its own storage, and reports whatever stays. */
@@ -34,19 +49,7 @@ export async function eraseTraces(
   db: RecordStore,
   tell: (text: string) => void,
 ): Promise<void> {
-  await db
-    .load([["activities", ALL_TIME]])
-    .catch(() =>
-      tell(
-        "Older activities could not be read, so their events may still be in your calendar.",
-      ),
-    );
-  const stuck = await countStuckEvents(calendar, db);
-  if (stuck > 0)
-    tell(
-      `${countOf(stuck, "calendar event")} could not be erased. Use your calendar app to delete what is left.`,
-    );
-
+  await removeEvents(calendar, db, tell);
   await scheduler
     .cancelAll()
     .catch(() =>

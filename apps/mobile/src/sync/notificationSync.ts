@@ -39,15 +39,17 @@ export function createNotificationSync(
 ): (records: Records, surroundings: Surroundings) => Promise<ReminderHealth> {
   // Starts empty, so a launch schedules everything afresh: Android still lists alarms lost to a force-stop.
   const sent = new Map<string, PlannedNotification>();
+  let sentOnTime = true;
 
   async function reconcile(
     records: Records,
     surroundings: Surroundings,
   ): Promise<ReminderHealth> {
-    const [permission, pending, delivered] = await Promise.all([
+    const [permission, pending, delivered, onTime] = await Promise.all([
       scheduler.permission(),
       scheduler.pendingIds(),
       scheduler.deliveredIds(),
+      scheduler.firesOnTime(),
     ]);
     const plan = planNotifications(records, surroundings);
     const wanted = new Set(plan.map(({ id }) => id));
@@ -70,6 +72,10 @@ export function createNotificationSync(
     const cleared = await Promise.allSettled(calls);
     if (permission !== "granted") return permission;
 
+    // Android makes an alarm exact or inexact when it is scheduled.
+    if (onTime !== sentOnTime) for (const id of wanted) sent.delete(id);
+    sentOnTime = onTime;
+
     const due = plan.filter(
       (item) => !pending.includes(item.id) || !isSame(item, sent.get(item.id)),
     );
@@ -88,7 +94,7 @@ export function createNotificationSync(
     );
     if ([...cleared, ...scheduled].some(({ status }) => status === "rejected"))
       return "failing";
-    return (await scheduler.firesOnTime()) ? "on" : "late";
+    return onTime ? "on" : "late";
   }
 
   return (records, surroundings) =>

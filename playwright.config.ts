@@ -2,6 +2,23 @@ import { defineConfig } from "@playwright/test";
 
 import { chromiumPath } from "./e2e/chromiumPath";
 
+const UNWANTED_FEATURES = [
+  // The address bar would start a renderer of its own for every test.
+  "WebUIOmniboxPopup",
+  "WebUIOmniboxAimPopup",
+  // This list replaces Playwright's, so it repeats what keeps the browser steady and off the network.
+  "AimEnabled",
+  "AvoidUnnecessaryBeforeUnloadCheckSync",
+  "DestroyProfileOnBrowserClose",
+  "HttpsUpgrades",
+  "LensOverlay",
+  "MediaRouter",
+  "NetworkTimeServiceQuerying",
+  "OptimizationHints",
+  "PaintHolding",
+  "PreconnectToSearch",
+];
+
 export default defineConfig({
   testDir: "e2e",
   fullyParallel: true,
@@ -19,12 +36,17 @@ export default defineConfig({
     screenshot: "only-on-failure",
     launchOptions: {
       executablePath: chromiumPath(),
-      args: ["--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1"],
+      args: [
+        "--disable-gpu",
+        `--disable-features=${UNWANTED_FEATURES.join()}`,
+        "--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1",
+      ],
     },
   },
   // sirv takes a free port, and Playwright hands the named group on as DAYLARK_PORT.
   webServer: {
-    command: "npx sirv dev/dist --host 127.0.0.1 --etag --no-logs --no-clear",
+    command:
+      "npx sirv dev/dist --host 127.0.0.1 --maxage 3600 --no-logs --no-clear",
     wait: { stdout: /127\.0\.0\.1:(?<daylark_port>\d+)/ },
   },
 });

@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
 
+import { times } from "./support/records";
 import { expect, test } from "./support/test";
 
 test.use({ hasTouch: true });
@@ -7,11 +8,19 @@ test.use({ hasTouch: true });
 /** Drags a finger across the quote. */
 async function swipe(page: Page, towards: "earlier" | "later") {
   const devtools = await page.context().newCDPSession(page);
-  await devtools.send("Input.synthesizeScrollGesture", {
-    gestureSourceType: "touch",
-    x: towards === "earlier" ? 40 : 350,
-    y: 260,
-    xDistance: towards === "earlier" ? 300 : -300,
+  const path = times(
+    11,
+    (step) => 45 + 30 * (towards === "earlier" ? step : 10 - step),
+  );
+  for (const [step, x] of path.entries()) {
+    await devtools.send("Input.dispatchTouchEvent", {
+      type: step === 0 ? "touchStart" : "touchMove",
+      touchPoints: [{ x, y: 260 }],
+    });
+  }
+  await devtools.send("Input.dispatchTouchEvent", {
+    type: "touchEnd",
+    touchPoints: [],
   });
 }
 

@@ -42,7 +42,7 @@ test("one entry gives an index, and says what more is needed", async ({
     await expect(ui.chart(/: 75 on 17 Mar\.$/)).toBeVisible();
     await ui.expectSoundFigures();
   }
-  await expect(ui.text("Out of 100, from 1 entry on 1 day")).toBeVisible();
+  await expect(ui.text("From 1 entry on 1 day")).toBeVisible();
   await expect(ui.id("positivity.factor")).toHaveText([
     /^Tagging Friends.*Too early to tell\. Needs/,
   ]);

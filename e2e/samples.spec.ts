@@ -56,3 +56,11 @@ test("a sample leaves stored data alone, even when it is changed and erased", as
   await phone.launch();
   await expect(ui.rows).toHaveText([/My own plan/]);
 });
+
+test("daylark.load replaces what is stored", async ({ page, phone, ui }) => {
+  await phone.launchWith({ activities: [planned("Before")] });
+  const records = { ...(await phone.stored()), activities: [planned("After")] };
+  await page.evaluate((lists) => window.daylark.load(lists), records);
+  await phone.restart();
+  await expect(ui.rows).toHaveText([/^After/]);
+});

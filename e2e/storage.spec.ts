@@ -72,7 +72,7 @@ test("a failed read at launch offers Retry and costs none of 400 moods", async (
   await phone.relaunch();
   await ui.id("today.index").click();
   await ui.show("365 days");
-  await expect(ui.text(/from 401 entries on 100 days/)).toBeVisible();
+  await expect(ui.text("From 401 entries on 100 days")).toBeVisible();
 });
 
 test("an earlier month that cannot be read is not shown as empty", async ({

@@ -1,14 +1,19 @@
-import type { Preferences } from "@daylark/domain/settings/settingsSchema";
-import type { RecordLists } from "@daylark/test/storedRecords";
+import {
+  FIRST_SETTINGS,
+  type Preferences,
+} from "@daylark/domain/settings/settingsSchema";
+import { createStorageStandIn } from "@daylark/test/storageStandIn";
+import { type RecordLists, replaceRecords } from "@daylark/test/storedRecords";
 import type { Page } from "@playwright/test";
 
 import { TODAY } from "./records";
+
+const NOW = `${TODAY}T09:00Z`;
 
 type Launch = {
   /** An instant with its offset. The clock stands there until the test moves it. */
   now?: string;
   zone?: string;
-  query?: string;
 };
 
 type History = Partial<Omit<RecordLists, "settings">> & {
@@ -35,10 +40,10 @@ export async function createPhone(page: Page) {
   const scheduled = () => onceSettled(() => window.daylark.scheduled());
 
   async function launch({
-    now = `${TODAY}T09:00Z`,
+    now = NOW,
     zone = "Europe/London",
     query = "",
-  }: Launch = {}) {
+  }: Launch & { query?: string } = {}) {
     await setZone(zone);
     await page.clock.setFixedTime(now);
     await page.goto(`/${query}`);
@@ -58,13 +63,20 @@ export async function createPhone(page: Page) {
     foreground,
     scheduled,
     /** Launches past onboarding, with this history stored. */
-    async launchWith({ now, zone, query, ...history }: Launch & History = {}) {
-      await launch({ now, zone, query });
-      await page.evaluate((records) => window.daylark.load(records), {
-        ...history,
-        settings: { ...history.settings, onboarded: true } as Preferences,
-      });
-      await restart();
+    async launchWith({ now = NOW, zone, ...history }: Launch & History = {}) {
+      const storage = createStorageStandIn();
+      const settings = {
+        ...FIRST_SETTINGS,
+        ...history.settings,
+        onboarded: true,
+      };
+      await replaceRecords(storage, { ...history, settings }, now.slice(0, 10));
+      // Filling the storage beforehand saves the second launch that `daylark.load` needs.
+      const filling = await page.addInitScript((values) => {
+        Object.assign(localStorage, values);
+      }, Object.fromEntries(storage.values));
+      await launch({ now, zone });
+      await filling.dispose();
     },
     async relaunch() {
       await stored();

@@ -1,9 +1,10 @@
 import { test as base, expect } from "@playwright/test";
 
+import { createKeys, type Keys } from "./keyboard";
 import { createPhone, type Phone } from "./phone";
 import { createScreens, type Screens } from "./screens";
 
-export const test = base.extend<{ phone: Phone; ui: Screens }>({
+export const test = base.extend<{ phone: Phone; ui: Screens; keys: Keys }>({
   // Whatever else a test checks, the app must run without errors and keep to its own origin.
   context: async ({ context, baseURL }, use) => {
     const problems: string[] = [];
@@ -29,6 +30,7 @@ export const test = base.extend<{ phone: Phone; ui: Screens }>({
   },
   phone: async ({ page }, use) => use(await createPhone(page)),
   ui: async ({ page }, use) => use(await createScreens(page)),
+  keys: ({ page }, use) => use(createKeys(page)),
 });
 
 export { expect };

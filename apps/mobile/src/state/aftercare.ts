@@ -67,7 +67,10 @@ export function createAftercare(
     };
   }
 
-  const syncNotifications = createNotificationSync(ports.scheduler);
+  const syncNotifications = createNotificationSync(
+    ports.scheduler,
+    ports.clock,
+  );
   const syncSnapshot = createSnapshotSync(ports.container);
   const routines = [
     async () =>

@@ -7,7 +7,7 @@ import {
   planNotifications,
   type Surroundings,
 } from "@daylark/domain/reminder/notificationPlan";
-import type { Scheduler } from "@daylark/platform";
+import type { Clock, Scheduler } from "@daylark/platform";
 
 export type ReminderHealth =
   "on" | "denied" | "undetermined" | "late" | "failing";
@@ -36,6 +36,7 @@ function isSame(
 /** Returns the one routine that brings the scheduler into line with the records. It never rejects. */
 export function createNotificationSync(
   scheduler: Scheduler,
+  clock: Clock,
 ): (records: Records, surroundings: Surroundings) => Promise<ReminderHealth> {
   // Starts empty, so a launch schedules everything afresh: Android still lists alarms lost to a force-stop.
   const sent = new Map<string, PlannedNotification>();
@@ -52,17 +53,19 @@ export function createNotificationSync(
       scheduler.firesOnTime(),
     ]);
     const plan = planNotifications(records, surroundings);
-    const wanted = new Set(plan.map(({ id }) => id));
+    const wanted = new Map(plan.map((item) => [item.id, item]));
     const calls: Promise<void>[] = [];
 
     for (const id of pending) {
-      const fireAt = sent.get(id)?.fireAt;
+      const [last, next] = [sent.get(id), wanted.get(id)];
       // An inexact Android alarm is still on its way after its time.
       const isOnItsWay =
-        fireAt !== undefined &&
-        fireAt <= surroundings.now.at &&
+        last &&
+        last.fireAt <= surroundings.now.at &&
         isOpenReminder(records, id);
-      if (!wanted.has(id) && !isOnItsWay) calls.push(scheduler.cancel(id));
+      // Without permission nothing would replace it, and it would fire once permission is back.
+      const isOutdated = last && next && !isSame(next, last);
+      if (next ? isOutdated : !isOnItsWay) calls.push(scheduler.cancel(id));
     }
     for (const id of delivered) {
       if (targetOf(id).kind === "reminder" && !isOpenReminder(records, id))
@@ -73,7 +76,7 @@ export function createNotificationSync(
     if (permission !== "granted") return permission;
 
     // Android makes an alarm exact or inexact when it is scheduled.
-    if (onTime !== sentOnTime) for (const id of wanted) sent.delete(id);
+    if (onTime !== sentOnTime) for (const id of wanted.keys()) sent.delete(id);
     sentOnTime = onTime;
 
     const due = plan.filter(
@@ -89,7 +92,8 @@ export function createNotificationSync(
           item.body,
           item.kind,
         );
-        sent.set(item.id, item);
+        // If its time passed meanwhile, the call did nothing, and an older one may be pending.
+        if (item.fireAt > clock.now()) sent.set(item.id, item);
       }),
     );
     if ([...cleared, ...scheduled].some(({ status }) => status === "rejected"))

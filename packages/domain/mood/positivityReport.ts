@@ -7,6 +7,7 @@ import { type MoodSummary, moodTotals, summariseMoods } from "./moodSummary";
 import { type DayIndex, indexByDay } from "./moodTrend";
 
 const YEAR = 365;
+export const PERIODS = [7, 30, 90, YEAR];
 
 export type PositivityReport = {
   range: DayRange;

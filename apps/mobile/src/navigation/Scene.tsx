@@ -13,13 +13,18 @@ function Scene({ children }: { children: ReactNode }): ReactElement {
   const lastFocused = useRef<HTMLElement>(null);
 
   useEffect(() => {
-    if (!isInFront) return;
-    for (const target of [lastFocused.current, frame.current]) {
+    if (!isInFront || !frame.current) return;
+    function takeFocus(target: HTMLElement | null): void {
       const held = document.activeElement;
-      if (held !== document.body && !held?.closest("[aria-hidden=true]"))
-        return;
-      target?.focus({ preventScroll: true });
+      if (held === document.body || held?.closest("[aria-hidden=true]"))
+        target?.focus({ preventScroll: true });
     }
+    takeFocus(lastFocused.current);
+    takeFocus(frame.current);
+    // The control that holds the focus can be removed, like the row of a deleted activity.
+    const removals = new MutationObserver(() => takeFocus(frame.current));
+    removals.observe(frame.current, { childList: true, subtree: true });
+    return () => removals.disconnect();
   }, [isInFront]);
 
   return (

@@ -38,7 +38,7 @@ export function Banner({
         <Txt
           role="alert"
           variant="label"
-          className={`py-2 ${onDismiss || action ? "" : "pr-3"}`}
+          className={`py-2 ${onDismiss ? "" : "pr-3"}`}
         >
           {text}
         </Txt>

@@ -64,14 +64,16 @@ export function Carousel({ pages, index, onSwipe }: Props): ReactElement {
               className="gap-2 px-4"
               style={{ width }}
             >
-              {quote && (
+              {quote && Math.abs(i - index) <= 1 && (
                 <ContentCard
                   isFeatured
                   item={quote}
                   isOutOfSight={i !== index}
                 />
               )}
-              {tip && <ContentCard item={tip} isOutOfSight={i !== index} />}
+              {tip && Math.abs(i - index) <= 1 && (
+                <ContentCard item={tip} isOutOfSight={i !== index} />
+              )}
             </View>
           ))}
         </ScrollView>

@@ -19,7 +19,8 @@ export function FavouritesScreen(): ReactElement {
       <TitleBar title="Favourites" onBack={navigator.goBack} />
       <FlatList
         {...usePageScroll(8)}
-        initialNumToRender={5}
+        initialNumToRender={4}
+        maxToRenderPerBatch={3}
         windowSize={5}
         data={favorites
           .flatMap(({ contentId }) => catalogue.byId.get(contentId) ?? [])

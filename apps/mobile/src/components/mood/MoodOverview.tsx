@@ -4,6 +4,7 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { View } from "react-native";
 
 import { EntriesChart } from "../charts/EntriesChart";
+import { BelowTheFold } from "../common/BelowTheFold";
 import { Button } from "../common/Button";
 import { Glyph } from "../common/Glyph";
 import { CARD, Panel } from "../common/Panel";
@@ -35,29 +36,31 @@ export function MoodOverview({
           <Glyph icon={ChevronRight} size={18} tone="accent" />
         </View>
       </Touchable>
-      <Panel>
-        <EntriesChart
-          entries={entries}
-          range={range}
-          picked={picked}
-          onPick={pick}
-        />
-        {picked && <DayDetail day={picked} within={range} onPick={pick} />}
-        {!picked && latest && (
-          <Button
-            kind="quiet"
-            label="Tap a day to look closer"
-            className="-my-2"
-            onPress={() => pick(latest.date)}
+      <BelowTheFold>
+        <Panel>
+          <EntriesChart
+            entries={entries}
+            range={range}
+            picked={picked}
+            onPick={pick}
           />
-        )}
-        {!picked && !latest && (
-          <Txt variant="small" tone="muted" className="text-center">
-            Each mood you save adds a point here.
-          </Txt>
-        )}
-      </Panel>
-      {extremes && <Extremes {...extremes} />}
+          {picked && <DayDetail day={picked} within={range} onPick={pick} />}
+          {!picked && latest && (
+            <Button
+              kind="quiet"
+              label="Tap a day to look closer"
+              className="-my-2"
+              onPress={() => pick(latest.date)}
+            />
+          )}
+          {!picked && !latest && (
+            <Txt variant="small" tone="muted" className="text-center">
+              Each mood you save adds a point here.
+            </Txt>
+          )}
+        </Panel>
+        {extremes && <Extremes {...extremes} />}
+      </BelowTheFold>
     </>
   );
 }

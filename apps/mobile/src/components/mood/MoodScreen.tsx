@@ -24,7 +24,8 @@ export function MoodScreen(): ReactElement {
         // Clipping detaches the note field on Android, which closes the keyboard.
         removeClippedSubviews={false}
         windowSize={5}
-        initialNumToRender={3}
+        initialNumToRender={1}
+        maxToRenderPerBatch={3}
         data={latestFirst}
         renderItem={({ item }) => <EntryRow entry={item} />}
         ListHeaderComponent={

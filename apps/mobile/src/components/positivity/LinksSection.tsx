@@ -7,9 +7,7 @@ import Sprout from "lucide-react-native/icons/sprout";
 import { Group } from "../common/Group";
 import { Hairline, Panel } from "../common/Panel";
 import { Txt } from "../common/Txt";
-import { Waiting } from "../common/Waiting";
 import { useCurrentDay, useSessionState } from "../shell/services";
-import { useHistory } from "../shell/useHistory";
 import { ClearLink, OpenFactor } from "./FactorViews";
 import { Finding } from "./Finding";
 
@@ -17,16 +15,9 @@ export const LinksSection = memo(function LinksSection(): ReactElement {
   const today = useCurrentDay();
   const moods = useSessionState(({ records }) => records.moods);
   const activities = useSessionState(({ records }) => records.activities);
-  const history = useHistory(
-    ["moods", linkRange(today)],
-    ["activities", linkRange(today)],
-  );
   const factors = useMemo(
-    () =>
-      history.isReady
-        ? moodFactors({ moods, activities }, linkRange(today))
-        : [],
-    [history.isReady, moods, activities, today],
+    () => moodFactors({ moods, activities }, linkRange(today)),
+    [moods, activities, today],
   );
   const links = factors.filter(isClearLink);
   const others = factors.slice(links.length);
@@ -38,11 +29,11 @@ export const LinksSection = memo(function LinksSection(): ReactElement {
           From up to the last 365 days. Two things can go together without one
           bringing about the other.
         </Txt>
-        {!history.isReady && <Waiting history={history} />}
+
         {links.map((link) => (
           <ClearLink key={link.factor} link={link} />
         ))}
-        {history.isReady && links.length === 0 && (
+        {links.length === 0 && (
           <Finding
             icon={Sprout}
             title="Nothing stands out yet"

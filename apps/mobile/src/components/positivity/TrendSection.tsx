@@ -21,7 +21,7 @@ export function TrendSection({ trend, range }: PositivityReport): ReactElement {
         </Panel>
       </Group>
       <Group title="Day by day">
-        <MoodCalendar period={range} />
+        <MoodCalendar key={range.from} period={range} />
       </Group>
     </>
   );

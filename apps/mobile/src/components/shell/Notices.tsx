@@ -1,11 +1,13 @@
 import type { ReactElement } from "react";
 
 import CircleAlert from "lucide-react-native/icons/circle-alert";
-import { View } from "react-native";
+import { ScrollView } from "react-native";
 
 import { Banner } from "../common/Banner";
 import { COLUMN } from "../common/Page";
 import { useServices, useSessionState } from "./services";
+
+const LEAVE_ROOM = { flexGrow: 0, flexShrink: 0, maxHeight: "33%" } as const;
 
 export function Notices(): ReactElement | null {
   const { store, catchUp } = useServices().session;
@@ -14,12 +16,16 @@ export function Notices(): ReactElement | null {
   if (!saveFailed && notices.length === 0) return null;
 
   return (
-    <View className={`${COLUMN} gap-2 pt-2`}>
+    <ScrollView
+      tabIndex={0}
+      style={LEAVE_ROOM}
+      contentContainerClassName={`${COLUMN} gap-2 pt-2`}
+    >
       {saveFailed && (
         <Banner
           isProblem
           icon={CircleAlert}
-          text="Your latest changes could not be saved. They are still here, and Daylark keeps trying. Is the phone's storage full?"
+          text="Your changes could not be saved yet. Is the phone's storage full?"
           action={{ label: "Retry", onPress: catchUp }}
         />
       )}
@@ -30,6 +36,6 @@ export function Notices(): ReactElement | null {
           onDismiss={() => store.setState({ notices: [] })}
         />
       )}
-    </View>
+    </ScrollView>
   );
 }

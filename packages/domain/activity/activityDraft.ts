@@ -44,13 +44,12 @@ export function blankDraft(
 export function draftOf(activity: DayActivity): ActivityDraft {
   const { title, note, date, startTime, reminderOffsetMin, category } =
     activity;
-  const durationMin = String(activity.durationMin);
   return {
     title,
     note,
     date,
     startTime,
-    durationMin,
+    durationMin: String(activity.durationMin),
     reminderOffsetMin,
     category,
   };

@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { daySchema, instantSchema, timeSchema } from "../day/day";
-import { idSchema, userText, visiblePart } from "../text/userText";
+import { idSchema, savedText, userText, visiblePart } from "../text/userText";
 import { wholeNumber } from "../text/wholeNumber";
 
 export const CATEGORIES = [
@@ -32,6 +32,8 @@ export type ActivityPlan = z.infer<typeof activityPlanSchema>;
 
 export const dayActivitySchema = activityPlanSchema.extend({
   id: idSchema,
+  title: savedText.min(1),
+  note: savedText,
   status: z.enum(["planned", "done", "skipped"]),
   completedAt: instantSchema.nullable(),
   calendarEventId: z.string().nullable(),

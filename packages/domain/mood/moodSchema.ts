@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { daySchema, instantSchema, timeSchema } from "../day/day";
-import { idSchema, userText } from "../text/userText";
+import { idSchema, savedText, userText } from "../text/userText";
 
 export const MOOD_VALUES = [1, 2, 3, 4, 5] as const;
 export type MoodValue = (typeof MOOD_VALUES)[number];
@@ -37,6 +37,7 @@ export type Feeling = z.infer<typeof feelingSchema>;
 
 export const moodEntrySchema = feelingSchema.extend({
   id: idSchema,
+  note: savedText,
   recordedAt: instantSchema,
 });
 export type MoodEntry = z.infer<typeof moodEntrySchema>;

@@ -25,6 +25,12 @@ export function userText(name: string, max: number): z.ZodString {
     );
 }
 
+/**
+ * Text that passed `userText` when it was typed. Counting it again would slow every launch, and
+ * a newer Unicode could count it differently and reject a saved record.
+ */
+export const savedText = z.string();
+
 export function visiblePart(text: string): string {
   return text.replace(INVISIBLE, "").trim();
 }

@@ -18,6 +18,7 @@ for (const colorScheme of ["light", "dark"] as const) {
     for (const [name, tour] of Object.entries(TOURS)) {
       test(name, async ({ page, phone, ui }) => {
         async function inspect(stop: string) {
+          await ui.expectLoaded();
           // axe passes over the contrast of text that is scrolled out of view.
           const height =
             viewport.height + (await page.evaluate(heightBeyondScreen));

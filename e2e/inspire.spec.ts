@@ -5,13 +5,13 @@ import { expect, test } from "./support/test";
 
 test.use({ hasTouch: true });
 
-/** Drags a finger across the quote. */
+/** Drags a finger across the quote, and slows it before lifting, so that nothing is flung. */
 async function swipe(page: Page, towards: "earlier" | "later") {
   const devtools = await page.context().newCDPSession(page);
-  const path = times(
-    11,
-    (step) => 45 + 30 * (towards === "earlier" ? step : 10 - step),
-  );
+  const path = times(20, (step) => {
+    const distance = step < 10 ? 30 * step : 290 + step;
+    return towards === "earlier" ? 40 + distance : 350 - distance;
+  });
   for (const [step, x] of path.entries()) {
     await devtools.send("Input.dispatchTouchEvent", {
       type: step === 0 ? "touchStart" : "touchMove",

@@ -16,6 +16,7 @@ for (const textSize of [100, 200]) {
         }, `html{font-size:${textSize}%}`);
 
         async function inspect(stop: string) {
+          await ui.expectLoaded();
           expect.soft(await page.evaluate(layoutFaults), stop).toEqual([]);
           // The one rule of axe that needs a screen too small for its content.
           if (textSize === 200)

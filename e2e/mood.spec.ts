@@ -8,9 +8,7 @@ test("5 on 1 June and 4 on 7 June give two points and 88, then a dash once delet
   await phone.launchWith({ now: "2027-06-01T12:00+01:00" });
   await ui.show("Mood");
   await ui.logMood("Great");
-  await phone.launch({ now: "2027-06-07T12:00+01:00" });
-  await ui.button("Later").click();
-  await ui.show("Mood");
+  await phone.comeBackAt("2027-06-07T12:00+01:00");
   await ui.logMood("Good");
   await expect(ui.id("mood.index")).toHaveText("88");
   await expect(ui.id("mood.point")).toHaveCount(2);

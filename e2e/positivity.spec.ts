@@ -44,7 +44,7 @@ test("one entry gives an index, and says what more is needed", async ({
   }
   await expect(ui.text("From 1 entry on 1 day")).toBeVisible();
   await expect(ui.id("positivity.factor")).toHaveText([
-    /^Tagging Friends.*Too early to tell\. Needs/,
+    /^Tagging Friends.*Too early to tell.*Needs at least \d+ more days/,
   ]);
   await expect(ui.id("positivity.link")).toHaveCount(0);
 });

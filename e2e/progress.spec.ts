@@ -33,7 +33,7 @@ test("the Diary loads earlier months as it scrolls, across a gap", async ({
   await expect(ui.id("diary")).toHaveText(
     /Walk 39.*Fri 5 Jun 202662 pointsGoal reachedThe first swim/,
   );
-  await expect(page.getByRole("progressbar", { name: "Loading" })).toBeHidden();
+  await ui.expectLoaded();
 });
 
 test("the third day at the goal puts a streak in the Diary", async ({

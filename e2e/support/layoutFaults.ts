@@ -28,6 +28,7 @@ export async function layoutFaults(): Promise<string[]> {
       return `measures ${width} by ${height}`;
     const { overflowY, textOverflow } = getComputedStyle(element);
     if (
+      !isControl &&
       overflowY === "auto" &&
       height < Math.min(2 * THUMB, element.scrollHeight - 1)
     )

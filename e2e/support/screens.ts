@@ -54,6 +54,9 @@ export async function createScreens(page: Page) {
     await expect(button("Save")).toBeHidden();
   }
 
+  const expectLoaded = () =>
+    expect(byRole("progressbar")("Loading")).toHaveCount(0);
+
   const answer = (name: string) =>
     dialog.getByRole("button", { name, exact: true }).click();
 
@@ -80,6 +83,7 @@ export async function createScreens(page: Page) {
     fillEditor,
     save,
     answer,
+    expectLoaded,
     async show(...tabs: string[]) {
       for (const name of tabs) await tab(name).click();
     },
@@ -118,6 +122,7 @@ export async function createScreens(page: Page) {
       ),
     /** Reads the markup, so that spoken labels and chart geometry are covered too. */
     async expectSoundFigures() {
+      await expectLoaded();
       const markup = await page.getByRole("main").innerHTML();
       expect(
         markup.match(/NaN|Infinity|undefined|null|Invalid Date/g),

@@ -91,7 +91,7 @@ export const TOURS: Record<string, Tour> = {
     await ui.show("30 days");
     await ui.button("Tap a day to look closer").click();
     await inspect("Mood, with a day picked");
-    await ui.rows.last().click();
+    await ui.button(/^Edit Awful/).click();
     await inspect("Edit mood");
     await ui.button("Delete").click();
     await expect(ui.dialog).toBeVisible();

@@ -17,9 +17,9 @@ export function Touchable({
       className={`min-h-11 min-w-11 active:opacity-60 ${rest.disabled ? "opacity-40" : ""} ${className}`}
       onPress={({ nativeEvent }) => {
         // A browser closes an editor at once, so a double click on Save would end on the tab beneath.
-        const isRepeat =
-          "detail" in nativeEvent && Number(nativeEvent.detail) > 1;
-        if (role !== "tab" || !isRepeat) onPress();
+        const clicks =
+          (nativeEvent as { detail?: number } | undefined)?.detail ?? 1;
+        if (role !== "tab" || clicks < 2) onPress();
       }}
       onKeyDown={(event) => {
         // A browser's space bar presses only buttons by itself.

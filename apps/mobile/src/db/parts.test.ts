@@ -4,7 +4,7 @@ import { launchApp, usedPhone } from "@daylark/test/launchApp";
 import { activityOn, LONGEST_NOTE } from "@daylark/test/sampleRecords";
 import { breakStorage } from "@daylark/test/storageFaults";
 import { createStorageStandIn } from "@daylark/test/storageStandIn";
-import { dumpRecords } from "@daylark/test/storedRecords";
+import { dumpRecords, EVERYTHING } from "@daylark/test/storedRecords";
 import { expect, test, vi } from "vitest";
 import { z } from "zod";
 
@@ -105,4 +105,16 @@ test("a part whose removal failed, yet happened, is not pointed to again", async
   mend();
   await lists.write("list", rows);
   expect(await storedIds(storage)).toEqual([...rows.keys()]);
+});
+
+test("orphaned parts are removed once their key is read", async () => {
+  const phone = await usedPhone("2027-01-16", {
+    activities: [activityOn("2026-03-05", "old")],
+  });
+  for (const key of ["journal#0", "moods#3", "activities:2026-03#1"])
+    phone.storage.values.set(key, '{"version":1,"rows":["deleted"]}');
+  const app = await launchApp(phone);
+  await app.load(EVERYTHING);
+  await app.idle();
+  expect([...phone.storage.values.values()].join()).not.toContain("deleted");
 });

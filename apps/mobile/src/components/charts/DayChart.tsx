@@ -19,7 +19,7 @@ const PLOT_TOP = 10;
 const PLOT_HEIGHT = 136;
 const LABEL_WIDTH = 56;
 
-export type Plot = {
+type Plot = {
   /** `part` is how far through the day, from 0 to 1. */
   x(day: Day, part?: number): number;
   y(value: number): number;

@@ -123,3 +123,15 @@ test("repeating a failed read takes a restart on iOS alone", async () => {
   const again = await storage.get("moods").catch(() => "rejected");
   expect([again, phone.reloads]).toEqual(isIos ? ["rejected", 1] : [LONG, 0]);
 });
+
+test("removes an unreadable key and its file without a restart", async () => {
+  const storage = await launchWith({ unreadable: LONG, retained: LONG });
+  disk.fails = (step) => step === "read";
+  await expect(storage.get("unreadable")).rejects.toThrow("The read failed.");
+
+  await storage.remove(["unreadable"]);
+
+  expect(phone.reloads).toBe(0);
+  expect(await launch().keys()).toEqual(["retained"]);
+  expect([...disk.values.keys()]).toEqual(["retained"]);
+});

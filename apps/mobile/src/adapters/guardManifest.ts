@@ -74,7 +74,12 @@ export function guardManifest(storage: StoragePort): StoragePort {
     remove: (keys) =>
       inTurn(async (listed) => {
         if (!keys.some((key) => listed.has(key))) return;
-        if (dropped.size > 0) return reloadManifest();
+        if ([...dropped].some((key) => !keys.includes(key)))
+          return reloadManifest();
+        // multiRemove deletes a file only if its key is in the loaded manifest. A write adds the key back.
+        for (const key of dropped)
+          await storage.set(key, " ".repeat(SHORTEST_FILE));
+        dropped.clear();
         // A full disk must not stop the removal that would free it.
         await storage.set(REMOVING, "true").catch(() => {});
         for (const key of keys) listed.delete(key);

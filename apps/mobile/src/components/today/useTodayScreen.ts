@@ -1,8 +1,6 @@
 import { useCallback } from "react";
 
 import { catalogue } from "@daylark/catalogue";
-import { agendaOf } from "@daylark/domain/activity/activityLists";
-import type { DayActivity } from "@daylark/domain/activity/activitySchema";
 import type { ContentItem } from "@daylark/domain/content/contentItem";
 import { contentOn } from "@daylark/domain/content/dailyPicks";
 import { type Day, shiftDay } from "@daylark/domain/day/day";
@@ -15,12 +13,9 @@ type TodayModel = {
   day: Day;
   today: Day;
   history: HistoryStatus;
-  agenda: DayActivity[];
   quote: ContentItem | undefined;
   step(by: number): void;
   showToday(): void;
-  add(): void;
-  edit(activity: DayActivity): void;
   openInspire(): void;
 };
 
@@ -29,7 +24,6 @@ export function useTodayScreen(): TodayModel {
   const navigator = useNavigator();
   const today = useCurrentDay();
   const day = useSessionState(({ shownDay }) => shownDay) ?? today;
-  const activities = useSessionState(({ records }) => records.activities);
   const picks = useSessionState(({ records }) => records.dailyContent);
   const range = { from: day, to: day };
 
@@ -37,16 +31,10 @@ export function useTodayScreen(): TodayModel {
     day,
     today,
     history: useHistory(["activities", range], ["scoreEvents", range]),
-    agenda: agendaOf(activities, day),
     quote: day === today ? contentOn(picks, today, catalogue).quote : undefined,
     step: (by) =>
       store.setState({ shownDay: shiftDay(day, by), celebration: null }),
     showToday: () => store.setState({ shownDay: null }),
-    add: () => navigator.navigate("Activity", { date: day }),
-    edit: useCallback(
-      (activity) => navigator.navigate("Activity", { activity }),
-      [navigator],
-    ),
     openInspire: useCallback(() => navigator.navigate("Inspire"), [navigator]),
   };
 }

@@ -7,7 +7,9 @@ import Sprout from "lucide-react-native/icons/sprout";
 import { Group } from "../common/Group";
 import { Hairline, Panel } from "../common/Panel";
 import { Txt } from "../common/Txt";
+import { Waiting } from "../common/Waiting";
 import { useCurrentDay, useSessionState } from "../shell/services";
+import { useHistory } from "../shell/useHistory";
 import { ClearLink, OpenFactor } from "./FactorViews";
 import { Finding } from "./Finding";
 
@@ -15,10 +17,19 @@ export const LinksSection = memo(function LinksSection(): ReactElement {
   const today = useCurrentDay();
   const moods = useSessionState(({ records }) => records.moods);
   const activities = useSessionState(({ records }) => records.activities);
-  const factors = useMemo(
-    () => moodFactors({ moods, activities }, linkRange(today)),
-    [moods, activities, today],
+  const history = useHistory(
+    ["moods", linkRange(today)],
+    ["activities", linkRange(today)],
   );
+  const factors = useMemo(
+    () =>
+      history.isReady
+        ? moodFactors({ moods, activities }, linkRange(today))
+        : null,
+    [history.isReady, moods, activities, today],
+  );
+  if (!factors) return <Waiting history={history} />;
+
   const links = factors.filter(isClearLink);
   const others = factors.slice(links.length);
 

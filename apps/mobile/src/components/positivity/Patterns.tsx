@@ -1,12 +1,12 @@
 import { memo, type ReactElement, useMemo } from "react";
 
 import {
-  linkRange,
   PERIODS,
   positivityReport,
   reportReach,
 } from "@daylark/domain/mood/positivityReport";
 
+import { BelowTheFold } from "../common/BelowTheFold";
 import { Waiting } from "../common/Waiting";
 import { useCurrentDay, useServices, useSessionState } from "../shell/services";
 import { useHistory } from "../shell/useHistory";
@@ -15,7 +15,7 @@ import { LinksSection } from "./LinksSection";
 import { RhythmSection } from "./RhythmSection";
 import { TrendSection } from "./TrendSection";
 
-/** All that follows the index. It loads enough history for every period at once, so switching never empties the page. */
+/** The sections below the index. Moods are loaded for the longest period, so changing `period` shows no spinner. */
 export const Patterns = memo(function Patterns({
   period,
 }: {
@@ -24,10 +24,10 @@ export const Patterns = memo(function Patterns({
   const { clock } = useServices().ports;
   const today = useCurrentDay();
   const moods = useSessionState(({ records }) => records.moods);
-  const history = useHistory(
-    ["moods", reportReach(Math.max(...PERIODS), today)],
-    ["activities", linkRange(today)],
-  );
+  const history = useHistory([
+    "moods",
+    reportReach(Math.max(...PERIODS), today),
+  ]);
   const report = useMemo(
     () =>
       history.isReady
@@ -37,17 +37,20 @@ export const Patterns = memo(function Patterns({
   );
   if (!report) return <Waiting history={history} />;
 
+  const hasEntries = report.summary.count > 0;
   return (
     <>
-      {report.summary.count > 0 && (
-        <>
-          <ChangeSection {...report} />
-          <TrendSection {...report} />
-          <RhythmSection title="By weekday" groups={report.weekdays} />
-          <RhythmSection title="By time of day" groups={report.dayParts} />
-        </>
-      )}
-      <LinksSection />
+      {hasEntries && <ChangeSection {...report} />}
+      <BelowTheFold>
+        {hasEntries && (
+          <>
+            <TrendSection {...report} />
+            <RhythmSection title="By weekday" groups={report.weekdays} />
+            <RhythmSection title="By time of day" groups={report.dayParts} />
+          </>
+        )}
+        <LinksSection />
+      </BelowTheFold>
     </>
   );
 });

@@ -62,7 +62,7 @@ export function DiaryView(): ReactElement {
       data={days}
       keyExtractor={({ date }) => date}
       renderItem={({ item }) => <DiaryEntry day={item} />}
-      initialNumToRender={3}
+      initialNumToRender={2}
       maxToRenderPerBatch={3}
       windowSize={5}
       onEndReached={showMore}

@@ -23,13 +23,9 @@ import { z } from "zod";
 
 export type CollectionName = keyof Records;
 
-// Stored text is not held to the forms' rules. Counting characters is slow, and a
-// release that counts them differently must not take a saved record for damaged.
-const text = z.string();
-
 const DATED_SCHEMAS: Record<DatedName, z.ZodType> = {
-  activities: z.compile(dayActivitySchema.extend({ title: text, note: text })),
-  moods: z.compile(moodEntrySchema.extend({ note: text })),
+  activities: z.compile(dayActivitySchema),
+  moods: z.compile(moodEntrySchema),
   scoreEvents: z.compile(scoreEventSchema),
   achievements: z.compile(achievementSchema),
   dailyContent: z.compile(dailyContentSchema),

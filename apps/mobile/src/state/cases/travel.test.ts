@@ -66,3 +66,21 @@ test("a mood stays on the day and time at which it was felt, and takes its point
   await app.act((actions) => actions.deleteMood(moods[0]));
   expect(await app.stored()).toMatchObject({ moods: [], scoreEvents: [] });
 });
+
+test("a watch tick is applied when a zone change has moved its date into the future", async () => {
+  const app = await openApp("2027-05-11T00:10", { zone });
+  await app.save("Stretch", { startTime: "00:15" });
+  app.phone.container.queueDone({
+    actionId: "tick-1",
+    activityId: "Stretch",
+    doneAt: "2027-05-11T00:20:00-04:00",
+  });
+
+  process.env.TZ = "America/Los_Angeles";
+  await app.relaunchAt("2027-05-10T23:00");
+
+  expect(app.activity("Stretch")).toMatchObject({
+    date: "2027-05-11",
+    status: "done",
+  });
+});

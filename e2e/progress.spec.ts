@@ -36,6 +36,25 @@ test("the Diary loads earlier months as it scrolls, across a gap", async ({
   await ui.expectLoaded();
 });
 
+test("the Diary loads the previous month before the scroll reaches the end", async ({
+  phone,
+  ui,
+}) => {
+  await phone.launchWith({
+    activities: [
+      ...times(12, (i) => completed(`Walk ${i}`, { date: daysAgo(i) })),
+      completed("February swim", { date: "2027-02-05" }),
+    ],
+  });
+  await ui.show("Progress");
+
+  await ui
+    .text("Walk 10")
+    .evaluate((row) => row.scrollIntoView({ block: "end" }));
+
+  await expect(ui.text("February swim")).toBeAttached();
+});
+
 test("the third day at the goal puts a streak in the Diary", async ({
   phone,
   ui,

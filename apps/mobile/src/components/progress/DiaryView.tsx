@@ -66,6 +66,8 @@ export function DiaryView(): ReactElement {
       maxToRenderPerBatch={3}
       windowSize={5}
       onEndReached={showMore}
+      // In viewports. The default is 2 pixels, which a fast scroll can miss.
+      onEndReachedThreshold={1}
       ListEmptyComponent={
         isComplete ? (
           <EmptyNote

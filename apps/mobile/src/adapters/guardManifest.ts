@@ -3,7 +3,7 @@ import { reloadAppAsync } from "expo";
 import pLimit from "p-limit";
 
 // A shorter value moves into the manifest, and its file is deleted before the manifest is saved.
-const SHORTEST_FILE = 1025;
+const MIN_FILE_VALUE_LENGTH = 1025;
 
 // Files go before the manifest in a removal too, so a kill can leave keys that have no value.
 // This key is in the manifest meanwhile, and tells the next launch to look for them.
@@ -17,7 +17,7 @@ export function guardManifest(storage: StoragePort): StoragePort {
   const queue = pLimit(1);
   // A failed read drops the key from the loaded manifest. Reading it again would give null, and
   // saving the manifest would lose it for good.
-  const dropped = new Set<string>();
+  const droppedKeys = new Set<string>();
   let loaded: Set<string> | undefined;
 
   /** Only a restart loads the manifest afresh. */
@@ -27,17 +27,17 @@ export function guardManifest(storage: StoragePort): StoragePort {
   }
 
   async function read(key: string): Promise<string | null> {
-    if (dropped.has(key)) return reloadManifest();
+    if (droppedKeys.has(key)) return reloadManifest();
     try {
       return (await storage.get(key))?.trimEnd() ?? null;
     } catch (error) {
-      dropped.add(key);
+      droppedKeys.add(key);
       throw error;
     }
   }
 
   async function load(): Promise<Set<string>> {
-    if (dropped.size > 0) return reloadManifest();
+    if (droppedKeys.size > 0) return reloadManifest();
     const listed = new Set(await storage.keys());
     if (!listed.delete(REMOVING)) return listed;
     for (const key of listed)
@@ -59,10 +59,10 @@ export function guardManifest(storage: StoragePort): StoragePort {
 
     set: (key, value) =>
       inTurn(async (listed) => {
-        const addsKey = !listed.has(key) || dropped.has(key);
-        if (addsKey && dropped.size > 0) return reloadManifest();
+        const addsKey = !listed.has(key) || droppedKeys.has(key);
+        if (addsKey && droppedKeys.size > 0) return reloadManifest();
         try {
-          await storage.set(key, value.padEnd(SHORTEST_FILE));
+          await storage.set(key, value.padEnd(MIN_FILE_VALUE_LENGTH));
         } catch (error) {
           // With the key left in the loaded manifest, a retry would succeed without saving it.
           if (addsKey) await storage.remove([key]);
@@ -74,12 +74,12 @@ export function guardManifest(storage: StoragePort): StoragePort {
     remove: (keys) =>
       inTurn(async (listed) => {
         if (!keys.some((key) => listed.has(key))) return;
-        if ([...dropped].some((key) => !keys.includes(key)))
+        if ([...droppedKeys].some((key) => !keys.includes(key)))
           return reloadManifest();
         // multiRemove deletes a file only if its key is in the loaded manifest. A write adds the key back.
-        for (const key of dropped)
-          await storage.set(key, " ".repeat(SHORTEST_FILE));
-        dropped.clear();
+        for (const key of droppedKeys)
+          await storage.set(key, " ".repeat(MIN_FILE_VALUE_LENGTH));
+        droppedKeys.clear();
         // A full disk must not stop the removal that would free it.
         await storage.set(REMOVING, "true").catch(() => {});
         for (const key of keys) listed.delete(key);

@@ -66,7 +66,7 @@ export function DiaryView(): ReactElement {
       maxToRenderPerBatch={3}
       windowSize={5}
       onEndReached={showMore}
-      // In viewports. The default is 2 pixels, which a fast scroll can miss.
+      // The unit is viewport heights. With the default of 2 pixels, onEndReached may not fire after a fast scroll.
       onEndReachedThreshold={1}
       ListEmptyComponent={
         isComplete ? (

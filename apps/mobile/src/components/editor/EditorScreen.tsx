@@ -2,23 +2,21 @@ import type { ReactElement } from "react";
 
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
-import { ScrollView } from "react-native";
 
 import type { StackRoutes } from "../../navigation/routes";
 import { Button } from "../common/Button";
-import { Chip } from "../common/Chips";
 import { FormPage } from "../common/FormPage";
-import { Group } from "../common/Group";
 import { Panel } from "../common/Panel";
 import { Txt } from "../common/Txt";
 import { EditorFields } from "./EditorFields";
+import { RecentActivities } from "./RecentActivities";
 import { useEditorScreen } from "./useEditorScreen";
 
 export function EditorScreen({
   route,
 }: NativeStackScreenProps<StackRoutes, "Activity">): ReactElement {
   const editor = useEditorScreen(route.params);
-  const { existing, routines, canSave } = editor;
+  const { existing, canSave } = editor;
   const deletion = existing && {
     title: "Delete this activity?",
     text: `“${existing.title}” and any points it earned will be removed.`,
@@ -46,24 +44,12 @@ export function EditorScreen({
           />
         </Panel>
       )}
-      {routines.length > 0 && (
-        <Group title="Recent">
-          <ScrollView
-            horizontal
-            keyboardShouldPersistTaps="handled"
-            showsHorizontalScrollIndicator={false}
-            className="-mx-4 -my-1"
-            contentContainerClassName="gap-2 px-4"
-          >
-            {routines.map((routine) => (
-              <Chip
-                key={routine.id}
-                label={routine.title}
-                onPress={() => editor.fillFrom(routine)}
-              />
-            ))}
-          </ScrollView>
-        </Group>
+      {!existing && (
+        <RecentActivities
+          plannedDate={editor.initialDate}
+          categoryFilter={route.params.category}
+          onSelect={editor.fillFrom}
+        />
       )}
       <EditorFields {...editor} />
     </FormPage>

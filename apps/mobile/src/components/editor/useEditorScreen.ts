@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { useState } from "react";
 
 import {
   type ActivityDraft,
@@ -6,10 +6,6 @@ import {
   checkDraft,
   draftOf,
 } from "@daylark/domain/activity/activityDraft";
-import {
-  routineActivities,
-  routineRange,
-} from "@daylark/domain/activity/activityLists";
 import type { DayActivity } from "@daylark/domain/activity/activitySchema";
 import { isInCalendar } from "@daylark/domain/calendar/calendarJobs";
 import type { Day } from "@daylark/domain/day/day";
@@ -21,7 +17,6 @@ import { shallow } from "zustand/shallow";
 import type { StackRoutes } from "../../navigation/routes";
 import { type FormExit, useFormExit } from "../common/useFormExit";
 import { useServices, useSessionState } from "../shell/services";
-import { useHistory } from "../shell/useHistory";
 import { type CalendarToggle, useCalendarToggle } from "./useCalendarToggle";
 
 export type EditorModel = {
@@ -31,7 +26,7 @@ export type EditorModel = {
   errors: Partial<Record<keyof ActivityDraft, string>>;
   canSave: boolean;
   reminderHasPassed: boolean;
-  routines: DayActivity[];
+  initialDate: Day;
   calendar: CalendarToggle;
   exit: FormExit;
   edit(changes: Partial<ActivityDraft>): void;
@@ -50,12 +45,14 @@ export function useEditorScreen({
     ports,
     session: { actions, store },
   } = useServices();
-  const records = useSessionState((state) => state.records);
   const now = useSessionState((state) => state.now);
-  const existing =
-    activity && (findById(records.activities, activity.id) ?? activity);
+  const existing = useSessionState(
+    ({ records }) =>
+      activity && (findById(records.activities, activity.id) ?? activity),
+  );
 
   const [start] = useState(() => {
+    const { records } = store.getState();
     const blank = blankDraft(
       date ?? now.day,
       records.settings.defaultReminderMin,
@@ -76,20 +73,6 @@ export function useEditorScreen({
     !shallow(draft, start.draft) || calendar.isOn !== start.inCalendar,
   );
   const { value: plan, errors } = checkDraft(draft, existing, now.day);
-
-  useHistory(["activities", routineRange(now.day)]);
-  const routines = useMemo(
-    () =>
-      activity
-        ? []
-        : routineActivities(
-            records.activities,
-            start.draft.date,
-            now.day,
-            category,
-          ),
-    [activity, records.activities, start, now.day, category],
-  );
 
   function commit(id: string, day: Day): void {
     if (!plan) return;
@@ -122,7 +105,7 @@ export function useEditorScreen({
       !errors.startTime &&
       instantOf(draft.date, draft.startTime, -draft.reminderOffsetMin) <=
         now.at,
-    routines,
+    initialDate: start.draft.date,
     calendar,
     exit,
     edit: (more) => setChanges((held) => ({ ...held, ...more })),

@@ -56,7 +56,7 @@ async function main(): Promise<void> {
       timezoneId: "Europe/London",
     });
     await page.clock.install({ time: "2027-01-26T15:10Z" });
-    await page.goto("/?sample=90d");
+    await page.goto("/?sample=1y");
     await captureScreens(page);
   } finally {
     await browser.close();

@@ -1,6 +1,6 @@
 import { defineConfig } from "@playwright/test";
 
-import { chromiumPath } from "./e2e/chromiumPath";
+import { getLaunchOptions } from "./e2e/launchOptions";
 
 const UNWANTED_FEATURES = [
   // The address bar would start a renderer of its own for every test.
@@ -34,14 +34,10 @@ export default defineConfig({
     locale: "en-GB",
     actionTimeout: 20_000,
     screenshot: "only-on-failure",
-    launchOptions: {
-      executablePath: chromiumPath(),
-      args: [
-        "--disable-gpu",
-        `--disable-features=${UNWANTED_FEATURES.join()}`,
-        "--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1",
-      ],
-    },
+    launchOptions: getLaunchOptions([
+      "--disable-gpu",
+      `--disable-features=${UNWANTED_FEATURES.join()}`,
+    ]),
   },
   // sirv takes a free port, and Playwright hands the named group on as DAYLARK_PORT.
   webServer: {

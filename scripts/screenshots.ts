@@ -1,6 +1,6 @@
 import { chromium, type Page } from "@playwright/test";
 
-import { chromiumPath } from "../e2e/chromiumPath";
+import { getLaunchOptions } from "../e2e/launchOptions";
 import { serveDirectory } from "./serveDirectory";
 
 const OUTPUT_DIRECTORY = "docs/images";
@@ -43,10 +43,7 @@ async function captureScreens(page: Page): Promise<void> {
 
 async function main(): Promise<void> {
   const baseURL = await serveDirectory("dev/dist");
-  const browser = await chromium.launch({
-    executablePath: chromiumPath(),
-    args: ["--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1"],
-  });
+  const browser = await chromium.launch(getLaunchOptions());
   try {
     const page = await browser.newPage({
       baseURL,

@@ -107,7 +107,7 @@ test("a part whose removal failed, yet happened, is not pointed to again", async
   expect(await storedIds(storage)).toEqual([...rows.keys()]);
 });
 
-test("orphaned parts are removed once their key is read", async () => {
+async function loadAppWithOrphanedParts() {
   const phone = await usedPhone("2027-01-16", {
     activities: [activityOn("2026-03-05", "old")],
   });
@@ -116,5 +116,15 @@ test("orphaned parts are removed once their key is read", async () => {
   const app = await launchApp(phone);
   await app.load(EVERYTHING);
   await app.idle();
+  return { app, phone };
+}
+
+test("orphaned parts are removed once their key is read", async () => {
+  const { phone } = await loadAppWithOrphanedParts();
   expect([...phone.storage.values.values()].join()).not.toContain("deleted");
+});
+
+test("orphaned parts are not reported as damaged records", async () => {
+  const { app } = await loadAppWithOrphanedParts();
+  expect(app.store.getState().notices).toEqual([]);
 });
